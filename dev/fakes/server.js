@@ -1,0 +1,20 @@
+import { once } from 'node:events';
+import { serve } from '@hono/node-server';
+import { Hono } from 'hono';
+import { cors } from 'hono/cors';
+import { runsInDocker } from '../local/supabaseCommand.js';
+
+/** One server that stands in for every provider. `backend` is the local Supabase that it sends webhooks to. */
+export async function startFakes(instance, backend) {
+  // A container cannot reach a server that listens on loopback alone.
+  const hostname = (await runsInDocker()) ? '0.0.0.0' : '127.0.0.1';
+  const app = new Hono().use(cors());
+
+  const server = serve({ fetch: app.fetch, port: instance.fakesPort, hostname, overrideGlobalObjects: false });
+  await once(server, 'listening');
+
+  return async function stopFakes() {
+    server.close();
+    server.closeAllConnections();
+  };
+}

@@ -1,0 +1,1 @@
+export const CATEGORIES = ['party', 'dinner', 'sport', 'culture', 'workshop', 'outdoor', 'other'];

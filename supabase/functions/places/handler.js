@@ -1,0 +1,4 @@
+import { serve } from '../_shared/serve.js';
+import { townRoutes } from './towns.js';
+
+serve('places', { ...townRoutes });
