@@ -1,7 +1,21 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { service } from './database.js';
 
-/** Has the outbox drained now, without making the caller wait. If the call is lost, the schedule catches up. */
+const GATHER_MS = 100;
+
+let nextCall = null;
+
+async function callAfterGathering() {
+  await sleep(GATHER_MS);
+  nextCall = null;
+  await service.functions.invoke('jobs/drain', { body: {} });
+}
+
+/**
+ * Has the outbox drained now, without making the caller wait. A burst of writes shares one call.
+ * If the call is lost, the schedule catches up.
+ */
 export function wakeJobs() {
-  const draining = service.functions.invoke('jobs/drain', { body: {} });
-  globalThis.EdgeRuntime?.waitUntil(draining);
+  nextCall ??= callAfterGathering();
+  globalThis.EdgeRuntime?.waitUntil(nextCall);
 }

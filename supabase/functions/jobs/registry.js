@@ -1,0 +1,12 @@
+import { removeFiles } from './files.js';
+
+/** By outbox kind: `async (payload) => {}`. Throw to be retried. A row may run twice, so a repeat must be harmless. */
+export const workers = {
+  remove_files: removeFiles,
+};
+
+/** For kinds with a lane of their own: `async (payloads) => errors`, with an error or nothing for each payload. */
+export const batchWorkers = {};
+
+/** `async () => {}`, run in this order at every tick of the schedule. */
+export const chores = [];
