@@ -1,0 +1,14 @@
+import { POSTERS } from '../../assets/posters';
+import { publicPictureUrl } from '../images/imagesRepository';
+
+// For a draft with no theme yet, or a poster drawn after this version of the app.
+const FALLBACK_POSTER = 'drinks-1';
+
+/** A cover is stored twice: at its path, and smaller at this one. */
+export const cardPathOf = (coverPath) => coverPath.replace('.jpg', '-card.jpg');
+
+/** An image source for an event, in the `'card'` or the `'full'` size. */
+export function coverSource({ coverPath, poster }, size) {
+  if (!coverPath) return (POSTERS[poster] ?? POSTERS[FALLBACK_POSTER])[size];
+  return { uri: publicPictureUrl('covers', size === 'card' ? cardPathOf(coverPath) : coverPath) };
+}

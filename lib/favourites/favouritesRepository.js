@@ -1,0 +1,3 @@
+import { rpc } from '../backend/requests';
+
+export const saveFavourite = (eventId, saved) => rpc('set_favourite', { event_id: eventId, saved });

@@ -1,0 +1,15 @@
+export { default as account } from './account';
+export { default as cards } from './cards';
+export { default as common } from './common';
+export { default as discovery } from './discovery';
+export { default as door } from './door';
+export { default as errors } from './errors';
+export { default as event } from './event';
+export { default as hosting } from './hosting';
+export { default as inbox } from './inbox';
+export { default as map } from './map';
+export { default as safety } from './safety';
+export { default as settings } from './settings';
+export { default as staff } from './staff';
+export { default as support } from './support';
+export { default as tickets } from './tickets';

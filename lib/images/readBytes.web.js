@@ -1,0 +1,1 @@
+export const readBytes = async (uri) => (await fetch(uri)).arrayBuffer();

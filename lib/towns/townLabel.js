@@ -1,0 +1,1 @@
+export const townLabel = (town) => `${town.name} (${town.departmentCode})`;
