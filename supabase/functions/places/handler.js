@@ -1,4 +1,5 @@
 import { serve } from '../_shared/serve.js';
+import { eventRoutes } from './events.js';
 import { townRoutes } from './towns.js';
 
-serve('places', { ...townRoutes });
+serve('places', { ...eventRoutes, ...townRoutes });

@@ -1,0 +1,50 @@
+-- All that discovery reads: one narrow row for each published public event. It cannot leak what it does not hold.
+create table public.listings (
+  id uuid primary key references public.events on delete cascade,
+  organiser_id uuid not null,
+  theme_id uuid not null,
+  start_at timestamptz not null,
+  end_at timestamptz not null,
+  -- What a clock at the venue reads.
+  local_start timestamp not null,
+  local_end timestamp not null,
+  published_at timestamptz not null,
+  -- Rounded to about 100 m, since a public event may be in someone's home.
+  lat float8 not null,
+  lng float8 not null,
+  category public.event_category not null,
+  price_cents int not null,
+  -- The last day that it starts on, or still runs on after 06:00.
+  last_day date not null,
+  age_min smallint not null,
+  age_max smallint not null,
+  featured boolean not null,
+  time_zone text not null,
+  terms tsvector not null
+) with (toast_tuple_target = 8160); -- Terms are tested row by row, so they are never compressed.
+
+-- The trailing columns let filters be checked, and matches counted, without visiting the table.
+create index listings_by_date on public.listings (
+  start_at, id, end_at, local_start, last_day, price_cents, age_min, age_max, lat, lng
+) include (local_end, category, theme_id, organiser_id, published_at, time_zone);
+create index listings_by_price on public.listings (price_cents, start_at, id, end_at, local_start, last_day, lat, lng)
+  include (category, organiser_id);
+create index listings_by_theme on public.listings (theme_id, start_at, id, end_at) include (organiser_id);
+create index listings_by_category on public.listings (
+  category, start_at, id, end_at, local_start, last_day, price_cents, age_min, age_max, lat, lng
+) include (local_end, theme_id, organiser_id, time_zone);
+create index listings_by_organiser on public.listings (organiser_id, start_at, id);
+create index listings_by_publication on public.listings (published_at);
+create index listings_featured on public.listings (start_at, id) where featured;
+create index listings_by_point on public.listings using gist (point(lng, lat))
+  include (lat, lng, id, start_at, end_at, organiser_id);
+create index listings_by_term on public.listings using gin (terms) with (fastupdate = off);
+
+alter table public.listings enable row level security;
+create policy "Anyone reads listings" on public.listings for select using (true);
+grant select on public.listings to anon, authenticated;
+
+-- Apart from the listing, so that a sale never rewrites its indexes.
+create table private.sold_out_listings (
+  id uuid primary key references public.listings on delete cascade
+);

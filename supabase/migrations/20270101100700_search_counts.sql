@@ -1,0 +1,53 @@
+-- The figures beside the options of the filter sheet. Each ignores its own filter.
+create function public.count_events(filters jsonb default null, place jsonb default null) returns jsonb
+language plpgsql stable security definer set search_path = '' set jit = off as $$
+declare
+  conditions jsonb := (private.read_search(filters, place)).conditions;
+begin
+  return jsonb_build_object(
+    'total', private.count_listings(conditions),
+    'categories', (
+      select jsonb_object_agg(name, private.count_listings(conditions - 'categories', format('category = %L', name)))
+      from unnest(enum_range(null::public.event_category)) name),
+    'when', (
+      select jsonb_object_agg(period, private.count_listings(conditions - 'dates', private.runs_during(period)))
+      from unnest(array['tonight', 'weekend', 'week']) period));
+end $$;
+
+-- The wider values worth offering for a filter, narrowest first, with the condition for each.
+create function private.wider_values(search private.search, filter text) returns table (value int, condition text)
+language sql stable as $$
+  select km, private.lies_within(search.place, km) from unnest(array[5, 10, 25, 50, 100, 200]) km
+  where filter = 'radius' and km > (search.place)."radiusKm"
+  union all
+  select cents, private.costs_at_most(cents) from unnest(array[500, 1000, 1500, 2000, 3000, 5000, 10000]) cents
+  where filter = 'price' and cents > (search.filters)."maxPriceCents"
+  order by 1
+$$;
+
+-- The filters whose loosening, each by itself, would bring more events. A null value means removing the filter.
+create function public.loosen_search(filters jsonb default null, place jsonb default null) returns jsonb
+language plpgsql stable security definer set search_path = '' set jit = off as $$
+declare
+  search private.search := private.read_search(filters, place);
+  total int := private.count_listings(search.conditions);
+  options jsonb := '[]';
+  filter text;
+  count_without int;
+  wider record;
+begin
+  foreach filter in array array['dates', 'radius', 'price', 'age', 'categories', 'theme', 'bookable', 'text'] loop
+    continue when not search.conditions ? filter;
+    count_without := private.count_listings(search.conditions - filter);
+    continue when count_without = total;
+
+    select value, count into wider
+    from private.wider_values(search, filter), private.count_listings(search.conditions - filter, condition) count
+    where count > total limit 1;
+    options := options
+      || jsonb_build_object('filter', filter, 'value', wider.value, 'count', coalesce(wider.count, count_without));
+  end loop;
+  return jsonb_build_object('options', options);
+end $$;
+
+grant execute on function public.count_events, public.loosen_search to anon, authenticated;
