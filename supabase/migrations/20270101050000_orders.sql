@@ -1,4 +1,5 @@
 create type public.order_status as enum ('pending', 'paid', 'failed', 'refunded');
+create type public.order_failure as enum ('declined', 'abandoned', 'expired');
 
 create function private.platform_fee(amount_cents bigint) returns int
 language sql immutable as $$
@@ -19,6 +20,7 @@ create table public.orders (
   status public.order_status not null default 'pending',
   created_at timestamptz not null default now(),
   paid_at timestamptz,
+  failure public.order_failure check (failure is null or status = 'failed'),
   unique (user_id, request_id),
   constraint refunds_within_amount check (refunded_cents between 0 and amount_cents),
   constraint fee_follows_what_remains check (fee_cents = private.platform_fee(amount_cents - refunded_cents))
@@ -26,6 +28,7 @@ create table public.orders (
 create index on public.orders (event_id);
 create unique index one_pending_order on public.orders (event_id, user_id) include (quantity, created_at)
   where status = 'pending';
+create index on public.orders (created_at) where status = 'pending';
 
 alter table public.orders enable row level security;
 create policy "Buyers and staff read orders" on public.orders for select to authenticated

@@ -11,7 +11,7 @@ const refuse = (code, status) => () => {
   throw new Refusal(code, status);
 };
 
-async function readInput(request, schema) {
+export async function readInput(request, schema) {
   const parsed = schema.safeParse(await request.json().catch(refuse('invalid_input')));
   if (parsed.success) return parsed.data;
   const fields = Object.fromEntries(parsed.error.issues.map((issue) => [issue.path.join('.'), issue.message]));

@@ -1,7 +1,11 @@
 import { removeFiles } from './files.js';
+import { closePayment, expireOrders, queueDuePayouts, sendPayout, sendRefund } from './money.js';
 
 /** By outbox kind: `async (payload) => {}`. Throw to be retried. A row may run twice, so a repeat must be harmless. */
 export const workers = {
+  close_payment: closePayment,
+  refund: sendRefund,
+  payout: sendPayout,
   remove_files: removeFiles,
 };
 
@@ -9,4 +13,4 @@ export const workers = {
 export const batchWorkers = {};
 
 /** `async () => {}`, run in this order at every tick of the schedule. */
-export const chores = [];
+export const chores = [expireOrders, queueDuePayouts];

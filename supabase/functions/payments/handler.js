@@ -1,0 +1,10 @@
+import { paymentsOpen } from '../_shared/payments/gateway.js';
+import { serve } from '../_shared/serve.js';
+import { accountRoutes } from './accounts.js';
+import { receiveWebhook } from './webhook.js';
+
+serve('payments', {
+  availability: { caller: 'anyone', run: () => ({ open: paymentsOpen }) },
+  webhook: { caller: 'anyone', run: receiveWebhook },
+  ...accountRoutes,
+});
