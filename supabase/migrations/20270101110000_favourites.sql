@@ -18,4 +18,27 @@ begin
   end if;
 end $$;
 
-grant execute on function public.set_favourite to authenticated;
+-- Each favourite carries its whole page, so that it opens offline. A favourite grants nothing: one that is out of
+-- reach says only that it was withdrawn. Those of a blocked organiser are left out until the block is lifted.
+create function public.my_favourites() returns jsonb
+language plpgsql stable security definer set search_path = '' as $$
+declare
+  me uuid := (private.require_member(auth.uid())).id;
+begin
+  return to_jsonb(array(
+    select jsonb_build_object(
+      'eventId', event.id,
+      'savedAt', saved.created_at,
+      'withdrawn', not reachable,
+      'event', case when reachable then private.event_page(event, me) end)
+    from public.favourites saved
+    join public.events event on event.id = saved.event_id
+    cross join private.can_reach_event(event, me) as reachable
+    where saved.user_id = me
+      and not exists (
+        select from public.blocked_organisers block
+        where block.user_id = me and block.organiser_id = event.organiser_id)
+    order by saved.created_at desc));
+end $$;
+
+grant execute on function public.set_favourite, public.my_favourites to authenticated;
