@@ -63,6 +63,13 @@ begin
   return profile;
 end $$;
 
+create function private.require_staff(actor uuid) returns uuid
+language plpgsql stable as $$
+begin
+  if not private.is_staff(actor) then perform private.refuse('forbidden', 403); end if;
+  return actor;
+end $$;
+
 -- All that other people ever learn about someone.
 create function private.public_face(profile public.profiles) returns jsonb
 language sql stable as $$

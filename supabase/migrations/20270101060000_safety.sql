@@ -11,7 +11,8 @@ create table public.verifications (
   status public.verification_status not null default 'pending',
   reviewed_by uuid references public.profiles,
   reason text,
-  created_at timestamptz not null default now()
+  created_at timestamptz not null default now(),
+  decided_at timestamptz
 );
 create index on public.verifications (user_id, created_at desc);
 create unique index one_pending_verification on public.verifications (user_id) where status = 'pending';
@@ -27,9 +28,10 @@ create table public.reports (
   reason public.report_reason not null,
   note text not null default '' check (char_length(note) <= 1000),
   status public.report_status not null default 'open',
-  created_at timestamptz not null default now()
+  created_at timestamptz not null default now(),
+  decided_at timestamptz
 );
-create index on public.reports (event_id) where status = 'open';
+create index on public.reports (event_id, status, created_at, id);
 create index on public.reports (reporter_id, event_id);
 
 alter table public.reports enable row level security;

@@ -1,0 +1,15 @@
+import { z } from 'zod';
+
+export const REPORT_REASONS = ['scam', 'unsafe', 'inappropriate', 'other'];
+export const MAX_REPORT_NOTE = 1000;
+export const MAX_STAFF_REASON = 500;
+
+export const reportForm = z.object({
+  reason: z.enum(REPORT_REASONS, 'report_reason_required'),
+  note: z.string().trim().max(MAX_REPORT_NOTE, 'report_note_length').default(''),
+});
+
+/** Why staff suspend, cancel or reject. The person concerned reads it. */
+export const reasonForm = z.object({
+  reason: z.string('reason_required').trim().min(1, 'reason_required').max(MAX_STAFF_REASON, 'reason_length'),
+});
