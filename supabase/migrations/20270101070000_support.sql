@@ -11,6 +11,7 @@ create table public.support_threads (
 );
 create index on public.support_threads (user_id, updated_at desc);
 create index on public.support_threads (status, updated_at, id);
+create index on public.support_threads (subject_event_id) where subject_event_id is not null;
 
 create table public.support_messages (
   id uuid primary key default gen_random_uuid(),
@@ -23,6 +24,8 @@ create table public.support_messages (
   check (body <> '' or image_url is not null)
 );
 create index on public.support_messages (thread_id, created_at);
+create index on public.support_messages (sender_id);
+create index on public.support_messages (image_url) where image_url is not null;
 
 alter table public.support_threads enable row level security;
 create policy "Its author and staff read a thread" on public.support_threads for select to authenticated

@@ -1,0 +1,129 @@
+create function private.support_message_view(message public.support_messages, thread public.support_threads)
+returns jsonb
+language sql stable as $$
+  select jsonb_build_object(
+    'id', message.id,
+    'body', message.body,
+    'imagePath', message.image_url,
+    'fromStaff', message.sender_id <> thread.user_id,
+    'createdAt', message.created_at)
+$$;
+
+-- Null when there is none, or when the viewer has lost the event: a thread must not keep a replaced link alive.
+create function private.support_subject_view(event_id uuid, ticket_id uuid, viewer uuid) returns jsonb
+language sql stable as $$
+  select jsonb_build_object(
+    'event', private.event_card(event),
+    'ticket', (
+      select jsonb_build_object('id', id, 'orderId', order_id, 'serial', serial, 'status', status)
+      from public.tickets where id = ticket_id))
+  from public.events event
+  where event.id = support_subject_view.event_id and (ticket_id is not null or private.can_reach_event(event, viewer))
+$$;
+
+create function private.support_thread_summary(thread public.support_threads, viewer uuid) returns jsonb
+language plpgsql stable as $$
+begin
+  return jsonb_build_object(
+    'id', thread.id,
+    'status', thread.status,
+    'hasUnreadReply', thread.has_unread_reply,
+    'updatedAt', thread.updated_at,
+    'author', (
+      select private.public_face(author) || jsonb_build_object(
+        'email', author.email, 'language', author.language, 'suspended', author.suspended_at is not null)
+      from public.profiles author where author.id = thread.user_id),
+    'subject', private.support_subject_view(thread.subject_event_id, thread.subject_ticket_id, viewer),
+    'lastMessage', (
+      select private.support_message_view(message, thread) || jsonb_build_object('body', left(message.body, 160))
+      from public.support_messages message where message.thread_id = thread.id
+      order by message.created_at desc limit 1));
+end $$;
+
+-- Staff see which colleague answered. To the author they are all "the team".
+create function private.support_thread_page(thread_id uuid, viewer uuid) returns jsonb
+language sql stable as $$
+  select private.support_thread_summary(thread, viewer) || jsonb_build_object('messages', array(
+    select private.support_message_view(message, thread)
+      || jsonb_build_object('senderName', case when viewer <> thread.user_id then sender.display_name end)
+    from public.support_messages message join public.profiles sender on sender.id = message.sender_id
+    where message.thread_id = thread.id
+    order by message.created_at))
+  from public.support_threads thread where thread.id = support_thread_page.thread_id
+$$;
+
+-- Takes up to 21 threads: the 21st only shows that there is another page.
+create function private.support_threads_page(threads public.support_threads[], viewer uuid) returns jsonb
+language sql stable as $$
+  select jsonb_build_object(
+    'threads', array(select private.support_thread_summary(thread, viewer) from unnest(threads[1:20]) thread),
+    'next', case when cardinality(threads) > 20
+      then jsonb_build_object('updatedAt', threads[20].updated_at, 'id', threads[20].id) end)
+$$;
+
+create function private.support_cursor(after jsonb, start timestamptz, out updated_at timestamptz, out id uuid)
+language plpgsql stable as $$
+begin
+  if after is null then
+    select start, extensions.uuid_nil() into updated_at, id;
+  else
+    select after ->> 'updatedAt', after ->> 'id' into updated_at, id;
+  end if;
+  if updated_at is null or id is null then perform private.refuse('invalid_input'); end if;
+exception when data_exception then
+  perform private.refuse('invalid_input');
+end $$;
+
+-- A ticket must be the sender's own, and names its event. Returns that event's id, or null for no subject.
+create function private.checked_support_event(sender uuid, event uuid, ticket uuid) returns uuid
+language plpgsql stable as $$
+declare
+  checked uuid;
+begin
+  if ticket is not null then
+    select event_id into checked from public.tickets where id = ticket and holder_id = sender;
+    if not found then perform private.refuse('ticket_not_found', 404); end if;
+  elsif event is not null then
+    select id into checked from public.events where id = event and private.can_reach_event(events, sender);
+    if not found then perform private.refuse('event_not_found', 404); end if;
+  end if;
+  return checked;
+end $$;
+
+-- What a conversation would be about, before its first message.
+create function public.support_subject(event_id uuid default null, ticket_id uuid default null) returns jsonb
+language plpgsql stable security definer set search_path = '' as $$
+declare
+  me uuid := (private.require_member(auth.uid())).id;
+begin
+  event_id := private.checked_support_event(me, event_id, ticket_id);
+  return private.support_subject_view(event_id, ticket_id, me);
+end $$;
+
+create function public.my_support_threads(after jsonb default null) returns jsonb
+language plpgsql stable security definer set search_path = '' as $$
+declare
+  me uuid := (private.require_member(auth.uid())).id;
+  last record := private.support_cursor(after, 'infinity');
+begin
+  return private.support_threads_page(array(
+    select thread from public.support_threads thread
+    where user_id = me and (updated_at, id) < (last.updated_at, last.id)
+    order by updated_at desc, id desc limit 21), me);
+end $$;
+
+create function public.support_thread(thread_id uuid) returns jsonb
+language plpgsql stable security definer set search_path = '' as $$
+declare
+  me uuid := (private.require_member(auth.uid())).id;
+begin
+  perform from public.support_threads where id = thread_id and (user_id = me or private.is_staff(me));
+  if not found then perform private.refuse('thread_not_found', 404); end if;
+  return private.support_thread_page(thread_id, me);
+end $$;
+
+grant execute on function public.support_subject, public.my_support_threads, public.support_thread to authenticated;
+
+-- A picture sent by staff sits in their folder. The policy on messages limits this to the reader's own threads.
+create policy "A thread's author reads its pictures" on storage.objects for select to authenticated
+  using (bucket_id = 'support' and exists (select from public.support_messages where image_url = objects.name));
