@@ -36,6 +36,8 @@ create table public.notifications (
   read_at timestamptz
 );
 create index on public.notifications (user_id, id desc);
+create index on public.notifications (user_id) where read_at is null;
+create index on public.notifications (created_at);
 
 alter table public.notifications enable row level security;
 create policy "People read their own inbox" on public.notifications for select to authenticated
@@ -47,3 +49,16 @@ language sql as $$
   insert into public.notifications (user_id, kind, data)
   select id, kind, data from public.profiles where id = recipient and deleted_at is null
 $$;
+
+-- Stops at an id, so that a notice that arrives while the inbox is open stays unread. Returns how many still are.
+create function public.mark_notifications_read(up_to_id bigint) returns int
+language plpgsql security definer set search_path = '' as $$
+declare
+  me uuid := (private.require_member(auth.uid())).id;
+begin
+  if up_to_id is null then perform private.refuse('invalid_input'); end if;
+  update public.notifications set read_at = now() where user_id = me and read_at is null and id <= up_to_id;
+  return (select count(*) from public.notifications where user_id = me and read_at is null);
+end $$;
+
+grant execute on function public.mark_notifications_read to authenticated;

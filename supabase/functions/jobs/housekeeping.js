@@ -1,0 +1,17 @@
+import { transact } from '../_shared/database.js';
+
+// What is left after that many shares waits for the next tick.
+const MAX_SHARES = 10;
+
+async function repeatUntilDone(name) {
+  for (let shares = 0; shares < MAX_SHARES; shares++) {
+    if ((await transact(name)) === 0) return;
+  }
+}
+
+const endPastEvents = () => repeatUntilDone('end_past_events');
+const sendReminders = () => repeatUntilDone('send_reminders');
+const pruneOldRows = () => repeatUntilDone('prune_old_rows');
+const pruneAbandonedFiles = () => transact('prune_abandoned_files');
+
+export const housekeepingChores = [endPastEvents, sendReminders, pruneOldRows, pruneAbandonedFiles];
