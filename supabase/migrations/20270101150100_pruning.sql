@@ -11,8 +11,15 @@ language sql security definer set search_path = '' as $$
       select id from public.notifications where created_at < now() - interval '180 days'
       limit 10000 for update skip locked))
     returning 1),
+  scans as (
+    delete from private.scans
+    where (ticket_id, id) in (
+      select ticket_id, id from private.scans where created_at < now() - interval '7 days'
+      limit 10000 for update skip locked)
+    returning 1),
   reminders as (delete from private.reminded_starts where start_at < now() returning 1)
-  select count(*)::int from (table counters union all table notices union all table reminders) pruned
+  select count(*)::int
+  from (table counters union all table notices union all table scans union all table reminders) pruned
 $$;
 
 -- A new column that holds a file's path must be added here, or its files will be taken for abandoned.
