@@ -48,6 +48,7 @@ create table public.blocked_organisers (
   primary key (user_id, organiser_id),
   check (user_id <> organiser_id)
 );
+create index on public.blocked_organisers (organiser_id);
 
 alter table public.blocked_organisers enable row level security;
 create policy "People read their own blocks" on public.blocked_organisers for select to authenticated

@@ -114,6 +114,7 @@ begin
   if found then perform private.refuse('thread_changed', 409); end if;
 
   update public.support_threads set status = 'closed', updated_at = now() where id = thread;
+  perform private.record_decision(actor, 'thread_closed', locked.user_id);
   return private.support_thread_page(thread, actor);
 end $$;
 

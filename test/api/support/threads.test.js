@@ -64,6 +64,10 @@ describe('a conversation', () => {
     const latest = await writeToSupport(guest, { threadId: shown.id });
     expect(await refusalOf(staff.invoke('support/close', lastShown(shown)))).toBe('thread_changed');
     expect(await staff.invoke('support/close', lastShown(latest))).toMatchObject({ thread: { status: 'closed' } });
+    await staff.invoke('support/close', lastShown(latest));
+    expect([...(await sql`select staff_id, action from private.staff_decisions where user_id = ${guest.id}`)]).toEqual([
+      { staff_id: staff.id, action: 'thread_closed' },
+    ]);
     expect(await writeToSupport(guest, { threadId: shown.id })).toMatchObject({ status: 'open' });
   });
 
