@@ -40,12 +40,10 @@ begin
       order by message.created_at desc limit 1));
 end $$;
 
--- Staff see which colleague answered. To the author they are all "the team".
 create function private.support_thread_page(thread_id uuid, viewer uuid) returns jsonb
 language sql stable as $$
   select private.support_thread_summary(thread, viewer) || jsonb_build_object('messages', array(
-    select private.support_message_view(message, thread)
-      || jsonb_build_object('senderName', case when viewer <> thread.user_id then sender.display_name end)
+    select private.support_message_view(message, thread) || jsonb_build_object('senderName', sender.display_name)
     from public.support_messages message join public.profiles sender on sender.id = message.sender_id
     where message.thread_id = thread.id
     order by message.created_at))
