@@ -16,3 +16,7 @@ export async function submitIdentity(person) {
 
 export const report = (person, event, fields) =>
   person.invoke('safety/report', { eventId: event.id, reason: 'scam', ...fields });
+
+/** Open reports, arranged without the function: one from each of these people. */
+export const arrangeReports = (event, reporters) =>
+  sql`insert into reports ${sql(reporters.map(({ id }) => ({ reporter_id: id, event_id: event.id, reason: 'scam' })))}`;

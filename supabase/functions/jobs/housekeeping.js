@@ -10,8 +10,15 @@ async function repeatUntilDone(name) {
 }
 
 const endPastEvents = () => repeatUntilDone('end_past_events');
+const cancelEventsSuspendedAtStart = () => repeatUntilDone('cancel_events_suspended_at_start');
 const sendReminders = () => repeatUntilDone('send_reminders');
 const pruneOldRows = () => repeatUntilDone('prune_old_rows');
 const pruneAbandonedFiles = () => transact('prune_abandoned_files');
 
-export const housekeepingChores = [endPastEvents, sendReminders, pruneOldRows, pruneAbandonedFiles];
+export const housekeepingChores = [
+  endPastEvents,
+  cancelEventsSuspendedAtStart,
+  sendReminders,
+  pruneOldRows,
+  pruneAbandonedFiles,
+];

@@ -9,7 +9,7 @@ export const reportForm = z.object({
   note: z.string().trim().max(MAX_REPORT_NOTE, 'report_note_length').default(''),
 });
 
-/** Why staff suspend, cancel or reject. The person concerned reads it. */
+/** Why staff decide as they do. The person concerned reads it when it goes against them. */
 export const reasonForm = z.object({
   reason: z.string('reason_required').trim().min(1, 'reason_required').max(MAX_STAFF_REASON, 'reason_length'),
 });
