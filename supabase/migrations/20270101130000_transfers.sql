@@ -85,6 +85,10 @@ begin
   if transfer_kind = 'refund' then
     update public.refunds set attempts = attempts + 1 where id = transfer_id and paid_at is null;
   else
+    -- A hold that begins while the payout awaits a retry still stops it.
+    perform private.refuse('payout_held', 409)
+    from public.payouts payout join public.events event on event.id = payout.event_id
+    where payout.id = transfer_id and payout.paid_at is null and private.is_payout_held(event);
     update public.payouts set attempts = attempts + 1 where id = transfer_id and paid_at is null;
   end if;
 

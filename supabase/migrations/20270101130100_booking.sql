@@ -62,14 +62,23 @@ begin
   return booking;
 end $$;
 
--- Why this person cannot have this many seats, or null if they can. Those of the order being replaced count as free.
-create function private.quantity_refusal(event public.events, buyer uuid, quantity int, replaced public.orders)
-returns text
-language plpgsql stable as $$
+-- The seats of a locked event that nobody else has bought or holds. It reads the real clock, because now() stood still
+-- while this transaction waited for the lock.
+create function private.seats_open_to(event public.events, buyer uuid) returns int
+language plpgsql as $$
 declare
-  own_hold int := case when private.has_lapsed(replaced) then 0 else coalesce(replaced.quantity, 0) end;
+  oldest_live timestamptz := clock_timestamp() - private.hold_duration();
 begin
-  if quantity > private.seats_left(event) + own_hold then return 'not_enough_seats'; end if;
+  return event.capacity - event.sold_count - (
+    select coalesce(sum(quantity), 0) from public.orders
+    where event_id = event.id and status = 'pending' and user_id <> buyer and created_at > oldest_live);
+end $$;
+
+-- Why this person cannot have this many seats, or null if they can.
+create function private.quantity_refusal(event public.events, buyer uuid, quantity int) returns text
+language plpgsql as $$
+begin
+  if quantity > private.seats_open_to(event, buyer) then return 'not_enough_seats'; end if;
   if event.price_cents = 0 and quantity + (
     select count(*) from public.tickets where holder_id = buyer and event_id = event.id and status in ('valid', 'used')
   ) > 10 then
@@ -92,7 +101,12 @@ declare
   refusal text;
   amount int;
 begin
+  -- Waits for a deletion of this account that is under way, which would otherwise miss the new order.
+  perform from public.profiles where id = actor for share;
   perform private.require_member(actor);
+  if not private.within_rate('create_order', actor::text, 60, '1 minute') then
+    perform private.refuse('rate_limited', 429);
+  end if;
   event := private.lock_seats(event_id);
 
   select * into booking from public.orders made where made.user_id = actor and made.request_id = request_id;
@@ -110,7 +124,7 @@ begin
     private.booking_refusal(event, actor),
     case when event.price_cents <> expected_price_cents then 'price_changed' end,
     case when event.price_cents > 0 and not payments_open then 'payments_closed' end,
-    private.quantity_refusal(event, actor, quantity, earlier));
+    private.quantity_refusal(event, actor, quantity));
   if refusal is not null then perform private.refuse(refusal, 409); end if;
 
   if earlier.payment_intent_id is not null and payments_open then

@@ -66,12 +66,9 @@ end $$;
 create function private.can_honour(booking public.orders, event public.events, charged_at timestamptz) returns boolean
 language plpgsql as $$
 begin
-  if private.current_status(event) <> 'published' then return false; end if;
-  -- Not now(), which stood still while this transaction waited for the lock.
-  if clock_timestamp() < private.hold_expiry(booking) then return true; end if;
-
-  return charged_at <= private.hold_expiry(booking) and event.capacity >= event.sold_count
-    + private.held_seats(event.id) + case when private.has_lapsed(booking) then booking.quantity else 0 end;
+  return private.current_status(event) = 'published'
+    and least(charged_at, now()) < private.hold_expiry(booking)
+    and booking.quantity <= private.seats_open_to(event, booking.user_id);
 end $$;
 
 create function private.refund_late_payment(booking public.orders, event public.events, charged_cents int) returns void

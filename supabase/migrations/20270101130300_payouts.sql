@@ -46,9 +46,9 @@ begin
   return jsonb_build_object(
     'state', case
       when payout.paid_at is not null then 'paid'
-      when payout.id is not null then 'queued'
       when amount = 0 then 'none'
       when private.is_payout_held(event) then 'held'
+      when payout.id is not null then 'queued'
       else 'due'
     end,
     'amountCents', amount,

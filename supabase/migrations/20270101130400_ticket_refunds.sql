@@ -1,10 +1,12 @@
--- A free ticket can go back until the end. One ordered before a change of date or place can until the payout, or an
--- organiser could keep the money by moving the event to this very minute.
+-- A free ticket can go back until the end. One ordered before a change of date or place can until the start, and for
+-- 48 hours in any case, or an organiser could keep the money by moving the event to this very minute.
 create function private.is_returnable(ticket public.tickets) returns boolean
 language sql stable as $$
   select ticket.status = 'valid' and case
     when booking.amount_cents = 0 then event.end_at > now()
-    else (booking.created_at < event.rescheduled_at) is true and private.are_refunds_open(event.id)
+    else (booking.created_at < event.rescheduled_at) is true
+      and now() < greatest(event.start_at, event.rescheduled_at + interval '48 hours')
+      and private.are_refunds_open(event.id)
   end
   from public.orders booking join public.events event on event.id = booking.event_id
   where booking.id = ticket.order_id
@@ -94,13 +96,16 @@ grant execute on function public.return_ticket, public.refund_ticket to service_
 create function private.give_up_tickets(person uuid) returns void
 language plpgsql as $$
 declare
-  concerned uuid[] := array(
+  concerned uuid[];
+begin
+  perform from public.profiles where id = person for no key update;
+  concerned := array(
     select event_id from public.orders where user_id = person and status = 'pending'
     union
     select event_id from public.tickets ticket join public.events event on event.id = event_id
     where holder_id = person and ticket.status = 'valid' and event.end_at > now()
     order by 1);
-begin
+
   perform private.lock_seats(event) from unnest(concerned) as event;
   perform private.fail_order(id, 'abandoned') from public.orders
   where user_id = person and status = 'pending' and event_id = any (concerned);

@@ -31,5 +31,5 @@ async function readStatus({ userId }) {
 
 export const accountRoutes = {
   onboard: { input: z.object({ returnTo: z.enum(Object.keys(RETURN_URLS)) }), run: onboard },
-  account: { run: readStatus },
+  account: { input: z.object({}), run: readStatus },
 };
