@@ -9,6 +9,7 @@ import {
   orderRow,
   paymentOf,
   placeOrder,
+  seatsLeft,
   settle,
   startCheckout,
   tellProvider,
@@ -16,8 +17,6 @@ import {
   tryCard,
 } from '../helpers/payments.js';
 import { createGuest, createOrganiser, createPerson } from '../helpers/people.js';
-
-const seatsLeft = async (event) => (await visitor.rpc('event_detail', { event_id: event.id })).seatsLeft;
 
 let guest;
 beforeEach(async () => (guest = await createGuest()));
@@ -210,6 +209,15 @@ describe('refusals', () => {
 
   test.each([0, 11, 1.5, '2', null])('a quantity of %j is invalid', async (quantity) => {
     expect(await refusalOf(placeOrder(guest, await createEvent(), quantity))).toBe('invalid_input');
+  });
+
+  test('a script is stopped at 60 orders a minute', async () => {
+    const event = await createEvent({ price_cents: 1500 });
+    await placeOrder(guest, event);
+    await sql`update private.rate_counters set uses = 59 where action = 'create_order' and subject = ${guest.id}`;
+
+    await placeOrder(guest, event);
+    expect(await refusalOf(placeOrder(guest, event))).toBe('rate_limited');
   });
 
   test('an order answers to its buyer alone, who cannot mark it paid', async () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { backend, sql } from './backend.js';
+import { backend, sql, visitor } from './backend.js';
+import { runJobs } from './jobs.js';
 
 async function postToFake(path, body) {
   const response = await fetch(`${backend.fakesUrl}/payments/${path}`, { method: 'POST', body: JSON.stringify(body) });
@@ -38,6 +39,16 @@ export async function buy(buyer, event, quantity, outcome) {
 export const ageOrder = ({ id }, minutes) =>
   sql`update orders set created_at = now() - make_interval(mins => ${minutes}) where id = ${id}`;
 
+export const seatsLeft = async (event) => (await visitor.rpc('event_detail', { event_id: event.id })).seatsLeft;
+
+/** Moves an event into the past, so that it ended this many hours ago. */
+export const endEvent = ({ id }, hours) => sql`
+  update events set start_at = now() - make_interval(hours => ${hours + 3}), end_at = now() - make_interval(hours => ${hours})
+  where id = ${id}`;
+
+export const payoutState = async ({ id }) =>
+  (await sql`select private.payout_state(events) from events where id = ${id}`)[0].payout_state;
+
 export const orderRow = async ({ id }) => (await sql`select * from orders where id = ${id}`)[0];
 
 /** An order's tickets, as their holder reads them. */
@@ -54,9 +65,20 @@ export const noticesOf = async (person, kind) =>
 export const paymentOf = async ({ id }) => (await tellProvider('list', { type: 'intent', reference: id }))[0];
 
 /** The amounts that the provider has really sent to a payment (`refund`) or to an account (`payout`). */
-export async function amountsSent(type, destination) {
+async function amountsSent(type, destination) {
   const transfers = await tellProvider('list', { type, destination, status: 'succeeded' });
   return transfers.map(({ amountCents }) => amountCents);
 }
 
 export const refundsOf = async (order) => amountsSent('refund', (await orderRow(order)).payment_intent_id);
+
+export const accountIdOf = async ({ id }) =>
+  (await sql`select payout_account_id from profiles where id = ${id}`)[0].payout_account_id;
+
+export const payoutsOf = async (event) => amountsSent('payout', await accountIdOf({ id: event.organiser_id }));
+
+/** Ends every planned fault, and lets the jobs that they held up finish. */
+export async function healProvider() {
+  await tellProvider('behave');
+  await runJobs({ retry: true });
+}

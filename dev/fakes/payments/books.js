@@ -8,7 +8,7 @@ function adopt(type, id) {
   const demoCents = /^demo_(\d+)_/.exec(id)?.[1];
   if (type === 'intent' && demoCents) {
     const paidAt = new Date().toISOString();
-    return { id, status: 'succeeded', amountCents: Number(demoCents), currency: 'EUR', paidAt };
+    return { id, status: 'succeeded', amountCents: Number(demoCents), currency: 'EUR', paidAt, isDemo: true };
   }
   if (type === 'account' && /^demo_account_/.test(id)) return { id, status: 'active' };
   throw new HTTPException(404, { message: `No such ${type}` });

@@ -20,8 +20,10 @@ export const intentIdOf = (clientSecret) => String(clientSecret).slice(0, -SECRE
 /** As with a real provider, a declined payment may be tried again until it is cancelled. */
 export const isPayable = ({ status }) => status === 'open' || status === 'declined';
 
+/** On a payment that is `processing`, the outcome is the bank's late answer. */
 export function tryCard(books, intentId, outcome) {
   if (!Object.hasOwn(OUTCOMES, outcome)) throw new HTTPException(400, { message: 'No such outcome' });
   const intent = books.find('intent', intentId);
-  return isPayable(intent) ? books.change('intent', intentId, OUTCOMES[outcome]()) : intent;
+  const isUndecided = isPayable(intent) || intent.status === 'processing';
+  return isUndecided ? books.change('intent', intentId, OUTCOMES[outcome]()) : intent;
 }

@@ -7,10 +7,13 @@ function fail() {
   throw new HTTPException(503, { message: 'The provider is down' });
 }
 
+const hang = (signal) => once(signal, 'abort').then(fail);
+
 /** How a call goes wrong. `act` does the operation; a transfer takes the status to end in. */
 const MODES = {
   fail,
-  hang: (act, signal) => once(signal, 'abort').then(fail),
+  hang: (act, signal) => hang(signal),
+  hang_after: (act, signal) => act() && hang(signal),
   lose_reply: (act) => act() && fail(),
   repeat: (act) => act() && act(),
   reject: (act) => act('failed'),

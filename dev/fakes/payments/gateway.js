@@ -7,11 +7,12 @@ import { clientSecretOf, isPayable } from './card.js';
 const OBJECTIONS = {
   refund(books, { destination, amountCents }) {
     const intent = books.find('intent', destination);
-    const returned = books
-      .list('refund', { destination })
-      .filter((refund) => refund.status !== 'failed')
-      .reduce((sum, refund) => sum + refund.amountCents, 0);
     if (intent.status !== 'succeeded') return 'Nothing was charged';
+    // Resetting the database makes the demo's payments whole again, under the same ids.
+    const earlier = intent.isDemo
+      ? []
+      : books.list('refund', { destination }).filter(({ status }) => status !== 'failed');
+    const returned = earlier.reduce((sum, refund) => sum + refund.amountCents, 0);
     return returned + amountCents > intent.amountCents ? 'More than was charged' : null;
   },
   payout: (books, { destination }) =>

@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { Hono } from 'hono';
 import { openBooks } from './books.js';
 import { controlRoutes } from './controls.js';
@@ -6,14 +7,13 @@ import { gatewayRoutes } from './gateway.js';
 import { hostedRoutes } from './hosted.js';
 import { createWebhooks } from './webhooks.js';
 
-/** The development database outlives a restart, so the books that its orders point to must too. */
-export const DEV_BOOKS_FILE = '.local/fake-payments.json';
-
 export function fakePayments(instance, backend) {
+  // The development database outlives a restart, so the books that its orders point to must too.
+  const file = instance.name === 'dev' && path.join(instance.workdir, '.local/fake-payments.json');
   const webhooks = createWebhooks(backend);
   const provider = {
     webhooks,
-    books: openBooks({ file: instance.name === 'dev' && DEV_BOOKS_FILE, onChange: webhooks.announce }),
+    books: openBooks({ file, onChange: webhooks.announce }),
     faults: createFaults(),
     repliesByKey: new Map(),
     publicUrl: `${backend.fakesUrl}/payments`,
