@@ -5,7 +5,6 @@ import { drainJobs, runJobs } from '../helpers/jobs.js';
 import {
   ageOrder,
   buy,
-  noticesOf,
   orderRow,
   paymentOf,
   placeOrder,
@@ -14,6 +13,7 @@ import {
   startCheckout,
   tellProvider,
   ticketsOf,
+  toldOf,
   tryCard,
 } from '../helpers/payments.js';
 import { createGuest, createOrganiser, createPerson } from '../helpers/people.js';
@@ -36,8 +36,8 @@ describe('paying', () => {
     expect(await paymentOf(order)).toMatchObject({ status: 'succeeded', amountCents: 3000 });
 
     const notice = { eventId: event.id, quantity: 2, amountCents: 3000 };
-    expect(await noticesOf(guest, 'purchase')).toMatchObject([notice]);
-    expect(await noticesOf({ id: event.organiser_id }, 'sale')).toMatchObject([notice]);
+    expect(await toldOf(guest, 'purchase')).toMatchObject([notice]);
+    expect(await toldOf({ id: event.organiser_id }, 'sale')).toMatchObject([notice]);
   });
 
   test('a pending order holds its seats, and asking about it does not make it paid', async () => {

@@ -1,13 +1,13 @@
 import { postWebhook } from '../../dev/fakes/payments/webhooks.js';
 import { expectBalancedBooks } from '../helpers/audit.js';
 import { backend, sql } from '../helpers/backend.js';
+import { mailsTo } from '../helpers/delivery.js';
 import { createEvent } from '../helpers/events.js';
 import { eventually } from '../helpers/eventually.js';
 import { drainJobs } from '../helpers/jobs.js';
 import {
   buy,
   healProvider,
-  noticesOf,
   paymentOf,
   placeOrder,
   refundsOf,
@@ -56,7 +56,7 @@ test('200 simultaneous buyers for 50 seats get exactly 50', async () => {
   expect(await expectBalancedBooks(event)).toBe(50 * 1380);
 });
 
-test('the app’s confirmation and the same webhook twice, all at once, issue one set of tickets', async () => {
+test('the app’s confirmation and the same webhook twice, all at once, give one set of tickets and one mail', async () => {
   await tellProvider('webhooks', { mode: 'drop' });
   const guest = await createGuest();
   const order = await startCheckout(guest, await createEvent({ price_cents: 1500 }), 2);
@@ -66,7 +66,7 @@ test('the app’s confirmation and the same webhook twice, all at once, issue on
 
   expect(await race([() => settle(guest, order), webhook, webhook])).toEqual({ paid: 1, 200: 2 });
   expect(await ticketsOf(guest, order)).toHaveLength(2);
-  expect(await noticesOf(guest, 'purchase')).toHaveLength(1);
+  expect(await mailsTo(guest)).toHaveLength(1);
 });
 
 test('simultaneous orders by one person stop at ten free tickets', async () => {

@@ -8,7 +8,6 @@ import {
   ageOrder,
   buy,
   healProvider,
-  noticesOf,
   orderRow,
   paymentOf,
   refundsOf,
@@ -16,6 +15,7 @@ import {
   startCheckout,
   tellProvider,
   ticketsOf,
+  toldOf,
   tryCard,
 } from '../helpers/payments.js';
 import { createGuest } from '../helpers/people.js';
@@ -40,7 +40,7 @@ async function payAtMinute14AndWaitUntil16() {
 
 async function expectTickets() {
   expect(await ticketsOf(guest, order)).toHaveLength(2);
-  expect(await noticesOf(guest, 'purchase')).toHaveLength(1);
+  expect(await toldOf(guest, 'purchase')).toHaveLength(1);
   await expectBalancedBooks(event);
 }
 
@@ -49,7 +49,7 @@ async function expectOneRefundAndNoTicket(amountCents = 3000) {
   expect(await orderRow(order)).toMatchObject({ status: 'failed' });
   expect(await ticketsOf(guest, order)).toEqual([]);
   expect(await refundsOf(order)).toEqual([amountCents]);
-  expect(await noticesOf(guest, 'late_payment_refund')).toMatchObject([{ amountCents }]);
+  expect(await toldOf(guest, 'late_payment_refund')).toMatchObject([{ amountCents }]);
   await expectBalancedBooks(event);
 }
 

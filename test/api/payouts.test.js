@@ -6,11 +6,11 @@ import {
   buy,
   endEvent,
   healProvider,
-  noticesOf,
   payoutsOf,
   payoutState,
   tellProvider,
   ticketsOf,
+  toldOf,
 } from '../helpers/payments.js';
 import { createGuest, createOrganiser, createPerson } from '../helpers/people.js';
 
@@ -42,13 +42,19 @@ test('the net is paid once, 48 hours after the end, and the organiser is told', 
   await endEvent(event, 48);
   await Promise.all([runJobs(), runJobs()]);
   await expectAfterJobs('paid', [2760]);
-  expect(await noticesOf(organiser, 'payout')).toMatchObject([{ eventId: event.id, amountCents: 2760 }]);
+  expect(await toldOf(organiser, 'payout')).toMatchObject([{ eventId: event.id, amountCents: 2760 }]);
 });
 
 test('a refund made after the end comes out of it', async () => {
   await endEvent(event, 49);
   await refund();
   await expectAfterJobs('paid', [1380]);
+});
+
+test('it is still paid after the organiser has deleted their account', async () => {
+  await endEvent(event, 49);
+  await organiser.invoke('account/delete');
+  await expectAfterJobs('paid', [2760]);
 });
 
 test('a cancelled event pays nothing', async () => {
@@ -64,7 +70,7 @@ test('refunds and cancelling close as soon as it is queued', async () => {
 
   expect(await refusalOf(refund())).toBe('refunds_closed');
   expect(await refusalOf(cancel())).toBe('refunds_closed');
-  expect(await noticesOf(organiser, 'payout')).toEqual([]);
+  expect(await toldOf(organiser, 'payout')).toEqual([]);
 });
 
 test('it is held while the event is suspended', async () => {

@@ -1,12 +1,12 @@
 import { expectBalancedBooks } from '../helpers/audit.js';
 import { refusalOf, sql } from '../helpers/backend.js';
+import { mailsTo } from '../helpers/delivery.js';
 import { createEvent, inHours, VENUE } from '../helpers/events.js';
 import { drainJobs } from '../helpers/jobs.js';
 import {
   ageOrder,
   buy,
   endEvent,
-  noticesOf,
   orderRow,
   paymentOf,
   placeOrder,
@@ -15,6 +15,7 @@ import {
   settle,
   startCheckout,
   ticketsOf,
+  toldOf,
 } from '../helpers/payments.js';
 import { createGuest, createOrganiser } from '../helpers/people.js';
 
@@ -60,7 +61,7 @@ describe('a refund by the organiser', () => {
 
     expect(await refundsOf(order)).toEqual([1500]);
     expect(await ticketsOf(guest, order)).toMatchObject([{ status: 'refunded' }]);
-    expect(await noticesOf(guest, 'refund')).toMatchObject([{ eventId: event.id, amountCents: 1500 }]);
+    expect(await toldOf(guest, 'refund')).toMatchObject([{ eventId: event.id, amountCents: 1500 }]);
     expect(await buy(guest, event)).toMatchObject({ status: 'paid', amountCents: 2000 });
   });
 
@@ -153,8 +154,9 @@ describe('cancelling', () => {
     expect(await Promise.all(orders.map(refundsOf))).toEqual([[1500, 3000], [1500], [3000]]);
     expect(await Promise.all(orders.map(orderRow))).toMatchObject(orders.map(() => ({ status: 'refunded' })));
     expect(await ticketsOf(other, orders[2])).toMatchObject([{ status: 'void' }, { status: 'void' }]);
-    expect(await noticesOf(guest, 'event_cancelled')).toMatchObject([{ quantity: 3, amountCents: 4500 }]);
-    expect(await noticesOf(other, 'event_cancelled')).toMatchObject([{ quantity: 2, amountCents: 3000 }]);
+    expect(await toldOf(guest, 'event_cancelled')).toMatchObject([{ quantity: 3, amountCents: 4500 }]);
+    expect(await toldOf(other, 'event_cancelled')).toMatchObject([{ quantity: 2, amountCents: 3000 }]);
+    expect((await mailsTo(other)).at(-1).text).toContain('refunded €30');
     expect(await paymentOf(underWay)).toMatchObject({ status: 'cancelled' });
     expect(await expectBalancedBooks(event)).toBe(0);
   });
@@ -172,7 +174,7 @@ describe('cancelling', () => {
   test('is the only thing that refunds tickets given up with an account', async () => {
     const { event, order } = await sell(2, { capacity: 3 });
     await startCheckout(guest, event);
-    await sql`select private.give_up_tickets(${guest.id})`;
+    await guest.invoke('account/delete');
     await drainJobs();
     expect(await seatsLeft(event)).toBe(3);
     expect(await refundsOf(order)).toEqual([]);

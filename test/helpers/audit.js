@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { feeOf } from '../../supabase/functions/_shared/rules/money.js';
 import { sql } from './backend.js';
 import { tellProvider } from './payments.js';
@@ -26,17 +27,19 @@ export async function expectBalancedBooks({ id }) {
   const kept = await keptByProvider();
   const keptFor = (order) => kept.get(order.payment_intent_id) ?? 0;
 
-  expect(event.sold_count + event.held).toBeLessThanOrEqual(event.capacity);
-  expect(event.sold_count).toBe(total(orders, (order) => order.live_tickets));
+  assert.ok(event.sold_count + event.held <= event.capacity, 'More seats are sold and held than exist');
+  const liveTickets = total(orders, (order) => order.live_tickets);
+  assert.equal(event.sold_count, liveTickets, 'The sold count is not that of the live tickets');
 
   const isSquare = (order) =>
     keptFor(order) === (order.live_tickets * order.amount_cents) / order.quantity &&
     (order.status === 'paid') === Boolean(order.live_tickets);
-  expect(orders.filter((order) => !isSquare(order))).toEqual([]);
+  for (const order of orders) assert.ok(isSquare(order), `${keptFor(order)} is kept for ${JSON.stringify(order)}`);
 
   const fulfilled = orders.filter((order) => order.paid_at);
   const fees = total(fulfilled, (order) => order.fee_cents);
-  expect(fees).toBe(total(orders, (order) => feeOf(keptFor(order))));
-  expect(fees + event.payout.amountCents).toBe(total(orders, keptFor));
+  const feesDue = total(orders, (order) => feeOf(keptFor(order)));
+  assert.equal(fees, feesDue, 'The fees are not 8% of what is kept');
+  assert.equal(fees + event.payout.amountCents, total(orders, keptFor), 'Charged − refunded is not fee + net');
   return event.payout.amountCents;
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { backend, sql, visitor } from './backend.js';
+import { noticesOf } from './delivery.js';
 import { runJobs } from './jobs.js';
 
 async function postToFake(path, body) {
@@ -43,7 +44,8 @@ export const seatsLeft = async (event) => (await visitor.rpc('event_detail', { e
 
 /** Moves an event into the past, so that it ended this many hours ago. */
 export const endEvent = ({ id }, hours) => sql`
-  update events set start_at = now() - make_interval(hours => ${hours + 3}), end_at = now() - make_interval(hours => ${hours})
+  update events
+  set start_at = now() - make_interval(hours => ${hours + 3}), end_at = now() - make_interval(hours => ${hours})
   where id = ${id}`;
 
 export const payoutState = async ({ id }) =>
@@ -57,10 +59,9 @@ export async function ticketsOf(holder, { id }) {
   return data;
 }
 
-export const noticesOf = async (person, kind) =>
-  (await sql`select data from notifications where user_id = ${person.id} and kind = ${kind} order by id`).map(
-    ({ data }) => data,
-  );
+/** The data of each notice of this kind in someone's inbox. */
+export const toldOf = async (person, kind) =>
+  (await noticesOf(person)).filter((notice) => notice.kind === kind).map(({ data }) => data);
 
 export const paymentOf = async ({ id }) => (await tellProvider('list', { type: 'intent', reference: id }))[0];
 

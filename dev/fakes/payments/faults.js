@@ -11,6 +11,7 @@ const hang = (signal) => once(signal, 'abort').then(fail);
 
 /** How a call goes wrong. `act` does the operation; a transfer takes the status to end in. */
 const MODES = {
+  work: (act) => act(),
   fail,
   hang: (act, signal) => hang(signal),
   hang_after: (act, signal) => act() && hang(signal),
