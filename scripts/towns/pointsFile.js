@@ -21,9 +21,12 @@ const pointRow = z.object({
 
 /** Points by INSEE code, from a CSV file with `code`, `lat` and `lng` columns. */
 export async function readPointsFile(path) {
-  const options = { columns: true, delimiter: [',', ';'], bom: true, trim: true, skip_empty_lines: true, info: true };
+  const text = await readFile(path, 'utf8');
+  // Between semicolons, a comma is a decimal mark.
+  const delimiter = /^\s*.*;/.test(text) ? ';' : ',';
+  const options = { columns: true, delimiter, bom: true, trim: true, skip_empty_lines: true, info: true };
   const points = new Map();
-  for (const { record, info } of parse(await readFile(path), options)) {
+  for (const { record, info } of parse(text, options)) {
     const { data, error } = pointRow.safeParse(record);
     if (error) throw new Error(`${path}, line ${info.lines}:\n${z.prettifyError(error)}`);
     points.set(data.code, { lat: data.lat, lng: data.lng });
