@@ -16,7 +16,7 @@ create table public.refunds (
   paid_at timestamptz
 );
 create index on public.refunds (order_id);
-create index on public.refunds (created_at) where paid_at is null;
+create index on public.refunds (created_at, id) where paid_at is null;
 create unique index one_refund_of_what_remains on public.refunds (order_id) where ticket_id is null;
 
 create table public.payouts (
@@ -28,7 +28,7 @@ create table public.payouts (
   created_at timestamptz not null default now(),
   paid_at timestamptz
 );
-create index on public.payouts (created_at) where paid_at is null;
+create index on public.payouts (created_at, id) where paid_at is null;
 
 alter table public.refunds enable row level security;
 alter table public.payouts enable row level security;
@@ -46,19 +46,23 @@ create trigger queue after insert on public.payouts
   for each row when (new.paid_at is null) execute function private.queue_transfer('payout');
 
 -- The destination is the provider's id of the payment to refund, or of the account to pay.
+-- The joins come after the union, which lets the staff's queue read both tables in the order of their indexes.
 create view private.unpaid_transfers as
-select 'refund'::public.transfer_kind as kind, refund.id, bought.event_id, bought.user_id as recipient_id,
-  bought.payment_intent_id as destination, refund.amount_cents, refund.attempts, refund.last_error, refund.created_at
-from public.refunds refund
-join public.orders bought on bought.id = refund.order_id
-where refund.paid_at is null
-union all
-select 'payout', payout.id, payout.event_id, host.id,
-  host.payout_account_id, payout.amount_cents, payout.attempts, payout.last_error, payout.created_at
-from public.payouts payout
-join public.events event on event.id = payout.event_id
-join public.profiles host on host.id = event.organiser_id
-where payout.paid_at is null;
+select owed.kind, owed.id, coalesce(bought.event_id, owed.event_id) as event_id,
+  coalesce(bought.user_id, event.organiser_id) as recipient_id,
+  coalesce(bought.payment_intent_id, host.payout_account_id) as destination,
+  owed.amount_cents, owed.attempts, owed.last_error, owed.created_at
+from (
+  select 'refund'::public.transfer_kind as kind, id, order_id, null::uuid as event_id,
+    amount_cents, attempts, last_error, created_at, paid_at
+  from public.refunds
+  union all
+  select 'payout', id, null, event_id, amount_cents, attempts, last_error, created_at, paid_at from public.payouts
+) owed
+left join public.orders bought on bought.id = owed.order_id
+left join public.events event on event.id = owed.event_id
+left join public.profiles host on host.id = event.organiser_id
+where owed.paid_at is null;
 
 -- What staff should look into. A bank may take a few days, so waiting alone is no fault at first.
 create view private.failing_transfers as

@@ -10,7 +10,8 @@ language plpgsql as $$
 begin
   insert into private.support_words as known
   select thread.id,
-    strip(to_tsvector('simple', private.fold(concat_ws(' ', author.display_name, author.email, event.title, new.body))))
+    array_to_tsvector(string_to_array(
+      private.fold(concat_ws(' ', author.display_name, author.email, event.title, new.body)), ' '))
   from public.support_threads thread
   join public.profiles author on author.id = thread.user_id
   left join public.events event on event.id = thread.subject_event_id

@@ -1,11 +1,26 @@
 -- How a suspended event came to be so.
 create table private.event_suspensions (
-  event_id uuid primary key references public.events,
-  -- It followed its organiser's account, and comes back with it.
-  with_account boolean not null,
+  event_id uuid primary key references public.events on delete cascade,
   -- It had already started, so the schedule leaves it to staff, with its payout held.
-  after_start boolean not null
+  after_start boolean not null,
+  -- It followed its organiser's account, and comes back with it.
+  with_account boolean not null default false
 );
+
+create function private.track_suspension() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  if new.status = 'suspended' then
+    insert into private.event_suspensions values (new.id, new.start_at <= now());
+  else
+    delete from private.event_suspensions where event_id = new.id;
+  end if;
+  return null;
+end $$;
+
+create trigger track_suspension after update of status on public.events
+  for each row when ((old.status = 'suspended') <> (new.status = 'suspended'))
+  execute function private.track_suspension();
 
 create index on public.events (start_at, id) where status = 'suspended';
 
@@ -24,11 +39,9 @@ language sql as $$
     and id in (select holder_id from public.tickets where event_id = event.id and status in ('valid', 'used'))
 $$;
 
-create function private.begin_suspension(actor uuid, event public.events, reason text, with_account boolean)
-returns void
+create function private.begin_suspension(actor uuid, event public.events, reason text) returns void
 language sql as $$
   select private.record_decision(actor, 'event_suspended', event.organiser_id, event.id, reason);
-  insert into private.event_suspensions values (event.id, with_account, event.start_at <= now());
   update public.events set status = 'suspended', featured = false where id = event.id;
   select private.tell_holders(event, 'event_suspended');
   select private.notify(
@@ -38,7 +51,6 @@ $$;
 create function private.lift_suspension(actor uuid, event public.events, reason text) returns void
 language sql as $$
   select private.record_decision(actor, 'event_restored', event.organiser_id, event.id, reason);
-  delete from private.event_suspensions where event_id = event.id;
   update public.events set status = 'published' where id = event.id;
   select private.tell_holders(event, 'event_restored');
   select private.notify(event.organiser_id, 'own_event_restored', private.event_notice(event));
@@ -47,7 +59,6 @@ $$;
 create function private.cancel_after_suspension(actor uuid, event public.events, reason text) returns void
 language sql as $$
   select private.record_decision(actor, 'event_cancelled', event.organiser_id, event.id, reason);
-  delete from private.event_suspensions where event_id = event.id;
   select private.cancel_event(event.id);
   select private.notify(
     event.organiser_id, 'own_event_cancelled', private.event_notice(event) || jsonb_build_object('reason', reason));
@@ -65,7 +76,7 @@ begin
   if reports_read_up_to is not null then
     perform public.decide_reports(actor, event.id, 'actioned', reports_read_up_to);
   end if;
-  perform private.begin_suspension(actor, event, reason, with_account => false);
+  perform private.begin_suspension(actor, event, reason);
 end $$;
 
 create function public.restore_event(actor uuid, event_id uuid, reason text) returns void
@@ -110,7 +121,8 @@ begin
     select * from public.events where organiser_id = person.id and status = 'published' and end_at > now()
     order by id for no key update
   loop
-    perform private.begin_suspension(actor, event, reason, with_account => true);
+    perform private.begin_suspension(actor, event, reason);
+    update private.event_suspensions set with_account = true where event_id = event.id;
   end loop;
   perform private.notify(person.id, 'account_suspended', jsonb_build_object('reason', reason));
 end $$;

@@ -86,7 +86,7 @@ test('the log keeps a decision about a deleted person, without their name', asyn
   const [author, person] = await Promise.all([createStaff(), createGuest({ display_name: name })]);
   await author.invoke('staff/suspend-user', { userId: person.id, reason: `${name} resells tickets.` });
   await decideUser(author, 'restore', person);
-  await sql`update profiles set deleted_at = now(), display_name = null where id = ${person.id}`;
+  await person.invoke('account/delete');
 
   const entries = await readQueue(nora, 'staff_log', { search: author.email });
   expect(entries).toMatchObject([{ action: 'user_restored' }, { action: 'user_suspended', person: { id: person.id } }]);
