@@ -1,17 +1,29 @@
-import { Text as NativeText } from 'react-native';
+import { Text as NativeText, StyleSheet } from 'react-native';
 import { color, type } from '../../lib/theme/tokens';
 
 const HEADING_LEVELS = { display: 1, title: 1, heading: 2 };
 
-/** `variant` is a key of the `type` tokens and `tone` one of `color`. Serif text is a heading unless given a role. */
-export function Text({ variant = 'body', tone = 'text', centred, style, ...props }) {
+/**
+ * `variant` is a key of the `type` tokens and `tone` one of `color`. Serif text is a heading unless given a role.
+ * In a Row, `shrink` lets it wrap and `fill` also gives it the spare room.
+ */
+export function Text({ variant = 'body', tone = 'text', centred, shrink, fill, style, ...props }) {
   const level = !props.role && HEADING_LEVELS[variant];
+  const options = [centred && styles.centred, shrink && styles.shrink, fill && styles.fill];
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       maxFontSizeMultiplier={2}
-      style={[type[variant], { color: color[tone] }, centred && { textAlign: 'center' }, style]}
+      style={[variants[variant], { color: color[tone] }, options, style]}
       {...props}
     />
   );
 }
+
+const variants = StyleSheet.create(type);
+
+const styles = StyleSheet.create({
+  centred: { textAlign: 'center' },
+  shrink: { flexShrink: 1 },
+  fill: { flex: 1 },
+});

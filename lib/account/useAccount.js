@@ -20,7 +20,7 @@ async function fetchAccountOrLeave() {
 export const useUser = () => useSelector(selectUser);
 
 /** The query of `my_account`. With `select`, a component redraws only when its own part changes. */
-export function useAccount(select) {
+export function useAccount(select, options) {
   const user = useUser();
   return useQuery({
     queryKey: accountKey(user?.id),
@@ -31,13 +31,19 @@ export function useAccount(select) {
     retryOnMount: false,
     select,
     meta: { persist: true },
+    ...options,
   });
 }
 
+/** For the one observer that refreshes a saved account at launch. */
+export const useFreshAccount = () => useAccount(undefined, { refetchOnMount: 'always' });
+
 const selectProfile = (account) => account.profile;
 
+export const useProfileQuery = () => useAccount(selectProfile);
+
 /** Falsy for a visitor, and until a new person has set theirs up. */
-export const useProfile = () => useAccount(selectProfile).data;
+export const useProfile = () => useProfileQuery().data;
 
 export const currentAccount = () => queryClient.getQueryData(accountKey());
 

@@ -23,6 +23,11 @@ const joined = (...parts) => parts.filter(Boolean).join(' · ');
 export function createFormat(t, language) {
   const decimal = new Intl.NumberFormat(localeOf(language), { maximumFractionDigits: 1 });
 
+  function distance(km) {
+    if (km < 0.95) return `${Math.max(1, Math.round(km * 10)) * 100}\u00a0m`;
+    return `${decimal.format(km < 10 ? km : Math.round(km))}\u00a0km`;
+  }
+
   function nearDay(wall, now) {
     const names = { today: 0, tomorrow: DAY, yesterday: -DAY };
     return Object.keys(names).find((name) => dayOf(shiftWall(now, names[name])) === dayOf(wall));
@@ -52,11 +57,10 @@ export function createFormat(t, language) {
     cappedCount: (count) => (count > COUNT_CAP ? `${COUNT_CAP}+` : String(count)),
     themeName: (theme) => (language === 'fr' ? theme.name : theme.nameEn),
     day: (wall, style) => formatDay(wall, language, style),
+    distance,
 
-    distance(km) {
-      if (km < 0.95) return `${Math.max(1, Math.round(km * 10)) * 100}\u00a0m`;
-      return `${decimal.format(km < 10 ? km : Math.round(km))}\u00a0km`;
-    },
+    /** "Lyon · 1,4 km", or the town alone in a list that has no centre. */
+    place: ({ city, distanceKm }) => joined(city, Number.isFinite(distanceKm) && distance(distanceKm)),
 
     /** "sam. 16 janv. · 19:30", naming the zone when it is not the phone's. */
     start: (event) => startLine(event, calendarDay(event.localStart, venueWall(event), 'short')),

@@ -15,6 +15,7 @@ export const color = {
   smoke: 'rgba(12, 17, 36, 0.8)',
   backdrop: 'rgba(4, 6, 15, 0.72)',
   clear: 'rgba(12, 17, 36, 0)',
+  ripple: 'rgba(169, 177, 201, 0.22)',
 };
 
 /** The fill behind text of the same name, as in a tag. */

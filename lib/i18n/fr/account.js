@@ -1,1 +1,77 @@
-export default {};
+export default {
+  signIn: 'Se connecter',
+  finishProfile: 'Terminer mon profil',
+  welcome: {
+    tagline: 'Sortez. Recevez. Rencontrez.',
+    email: 'Adresse e-mail',
+    emailExample: 'vous@exemple.fr',
+    send: 'Recevoir mon code',
+    smallPrint: 'Un code par e-mail, sans mot de passe.\nRéservé aux personnes de 18 ans et plus.',
+    lookAround: 'Jeter un œil d’abord',
+  },
+  code: {
+    title: 'Regardez vos e-mails',
+    sentTo: 'Nous avons envoyé un code à',
+    label: 'Code',
+    hint: 'Rien reçu ? Regardez dans vos indésirables.',
+    resend: 'Renvoyer le code',
+    resendIn: 'Renvoyer le code dans {{seconds}} s',
+    resent: 'Un nouveau code est en route.',
+    changeEmail: 'Changer d’adresse',
+  },
+  setup: { title: 'Faisons connaissance', finish: 'Continuer' },
+  edit: { title: 'Modifier mon profil', birthDateHint: 'En cas d’erreur, l’assistance peut la corriger.' },
+  form: {
+    addPhoto: 'Ajouter une photo (facultatif)',
+    changePhoto: 'Changer de photo',
+    removePhoto: 'Retirer la photo',
+    name: 'Prénom ou pseudo',
+    nameHint: 'Avec votre photo, c’est tout ce que les autres voient.',
+    birthDate: 'Date de naissance',
+    birthDateExample: 'JJ/MM/AAAA',
+    birthDateHint: 'Elle reste privée et ne pourra plus être modifiée.',
+    town: 'Ville',
+    townHint: 'Pour les sorties près de chez vous.',
+  },
+  invite: {
+    Profile: {
+      title: 'Faites comme chez vous',
+      message: 'Connectez-vous pour garder des sorties, réserver et recevoir à votre tour.',
+    },
+    Tickets: {
+      title: 'Vos billets vous attendront ici',
+      message: 'Connectez-vous pour réserver et présenter vos billets, même sans réseau.',
+    },
+    Favourites: {
+      title: 'Gardez ce qui vous tente',
+      message: 'Connectez-vous, puis touchez le cœur d’un événement pour le retrouver ici.',
+    },
+    other: { title: 'Connectez-vous pour continuer', message: 'Il suffit d’un code envoyé par e-mail.' },
+  },
+  profile: {
+    organiser: 'Organisateur',
+    staff: 'Console équipe',
+    hosting: 'Recevoir',
+    dashboard: 'Tableau de bord',
+    dashboardDetail: 'Vos événements, ventes et versements',
+    createEvent: 'Créer un événement',
+    becomeOrganiser: 'Devenir organisateur',
+    becomeOrganiserDetail: 'Votre premier événement en deux minutes',
+    account: 'Compte',
+    identity: 'Vérification d’identité',
+    idStatus: {
+      none: 'Pour les soirées entre invités vérifiés',
+      pending: 'En cours d’examen',
+      verified: 'Vérifiée',
+      rejected: 'Refusée : vous pouvez réessayer',
+    },
+    support: 'Assistance',
+    settings: 'Réglages',
+    signOut: 'Se déconnecter',
+  },
+  signOut: {
+    title: 'Se déconnecter ?',
+    message:
+      'Vos billets et vos favoris restent dans votre compte. Vos recherches enregistrées, et tout ce que garde cet appareil, seront effacés.',
+  },
+};

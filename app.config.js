@@ -1,0 +1,83 @@
+const PAGE = '#0C1124';
+const LANTERN = '#F6A94A';
+const APP_ID = process.env.LAMPION_APP_ID ?? 'fr.lampion.app';
+
+const webHost = /^https:\/\/([^/]+)/.exec(process.env.EXPO_PUBLIC_WEB_URL ?? '')?.[1];
+
+const PERMISSION_TEXTS = {
+  fr: {
+    NSCameraUsageDescription: 'Lampion utilise l’appareil photo pour scanner les billets et vérifier votre identité.',
+    NSPhotoLibraryUsageDescription:
+      'Lampion accède aux photos que vous choisissez pour un profil, un événement ou un message.',
+    NSLocationWhenInUseUsageDescription: 'Lampion utilise votre position pour trouver des événements autour de vous.',
+  },
+  en: {
+    NSCameraUsageDescription: 'Lampion uses the camera to scan tickets and to verify your identity.',
+    NSPhotoLibraryUsageDescription: 'Lampion reads the photos that you pick for a profile, an event or a message.',
+    NSLocationWhenInUseUsageDescription: 'Lampion uses your position to find events around you.',
+  },
+};
+
+const cameraOnly = { cameraPermission: PERMISSION_TEXTS.en.NSCameraUsageDescription, microphonePermission: false };
+
+export default {
+  name: 'Lampion',
+  slug: 'lampion',
+  scheme: 'lampion',
+  platforms: ['ios', 'android', 'web'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'dark',
+  backgroundColor: PAGE,
+  icon: './assets/brand/icon.png',
+  locales: { fr: { ios: PERMISSION_TEXTS.fr }, en: { ios: PERMISSION_TEXTS.en } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    associatedDomains: webHost && [`applinks:${webHost}`],
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: APP_ID,
+    // The session and the tickets must not travel to another phone in a backup.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/brand/adaptive-icon.png',
+      monochromeImage: './assets/brand/monochrome-icon.png',
+      backgroundColor: PAGE,
+    },
+    blockedPermissions: ['RECORD_AUDIO', 'WRITE_SETTINGS', 'SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE'].map(
+      (name) => `android.permission.${name}`,
+    ),
+    intentFilters: webHost && [
+      {
+        action: 'VIEW',
+        autoVerify: true,
+        category: ['BROWSABLE', 'DEFAULT'],
+        data: ['/i/', '/e/', '/tickets'].map((pathPrefix) => ({ scheme: 'https', host: webHost, pathPrefix })),
+      },
+    ],
+  },
+  web: { output: 'single', favicon: './assets/brand/favicon.png', themeColor: PAGE, lang: 'fr' },
+  plugins: [
+    ['expo-splash-screen', { image: './assets/brand/splash.png', imageWidth: 200, backgroundColor: PAGE }],
+    ['expo-camera', { ...cameraOnly, recordAudioAndroid: false }],
+    ['expo-image-picker', { ...cameraOnly, photosPermission: PERMISSION_TEXTS.en.NSPhotoLibraryUsageDescription }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: PERMISSION_TEXTS.en.NSLocationWhenInUseUsageDescription,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
+    ['expo-notifications', { icon: './assets/brand/notification-icon.png', color: LANTERN }],
+    ['react-native-maps', { androidGoogleMapsApiKey: process.env.ANDROID_MAPS_KEY }],
+    'expo-font',
+    'expo-web-browser',
+    // Uploads source maps, which fails a build that has no Sentry project.
+    ...(process.env.SENTRY_PROJECT ? ['@sentry/react-native'] : []),
+  ],
+  extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
+};

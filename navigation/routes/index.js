@@ -1,0 +1,34 @@
+import HomeScreen from '../../screens/discovery/HomeScreen';
+import NotFoundScreen from '../../screens/NotFoundScreen';
+import { accountRoutes } from './account';
+import { doorRoutes } from './door';
+import { eventRoutes } from './events';
+import { hostingRoutes } from './hosting';
+import { safetyRoutes } from './safety';
+import { supportRoutes } from './support';
+import { ticketRoutes } from './tickets';
+
+// A route is `{ name, path, load }`. `path` is as React Navigation's linking takes it. It may add:
+// - `access`: 'member' or 'staff';
+// - `preload`: a browser fetches it ahead of need, which guests' screens do;
+// - `options` for the stack.
+
+/** The first tab is a stack, so that a theme keeps the tab bar. */
+export const BROWSE_ROUTES = [{ name: 'Home', path: '', component: HomeScreen }];
+
+export const TAB_ROUTES = [
+  { name: 'Profile', path: 'profile', preload: true, load: () => import('../../screens/account/ProfileScreen') },
+];
+
+export const PUSHED_ROUTES = [
+  ...accountRoutes,
+  ...eventRoutes,
+  ...ticketRoutes,
+  ...hostingRoutes,
+  ...doorRoutes,
+  ...supportRoutes,
+  ...safetyRoutes,
+  { name: 'NotFound', path: '*', component: NotFoundScreen },
+];
+
+export const ALL_ROUTES = [...BROWSE_ROUTES, ...TAB_ROUTES, ...PUSHED_ROUTES];

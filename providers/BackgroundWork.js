@@ -1,0 +1,17 @@
+import { useEffect } from 'react';
+import { watchUser } from '../lib/account/authRepository';
+import { switchUser } from '../lib/account/session';
+import { useFreshAccount } from '../lib/account/useAccount';
+import { useLanguageSync } from '../lib/account/useLanguageSync';
+import { watchNetwork } from '../lib/backend/connection';
+import { keepCacheFresh } from '../lib/cache/freshness';
+
+/** What runs for as long as the app does, whatever the screen. */
+export function BackgroundWork() {
+  useEffect(() => watchNetwork(), []);
+  useEffect(() => keepCacheFresh(), []);
+  useEffect(() => watchUser(switchUser), []);
+  useFreshAccount();
+  useLanguageSync();
+  return null;
+}
