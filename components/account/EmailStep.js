@@ -40,7 +40,7 @@ export function EmailStep({ email, interrupts, onSent, onLeave }) {
         <View style={styles.artwork}>
           <Image
             source={require('../../assets/brand/welcome.webp')}
-            alt=""
+            accessibilityLabel=""
             contentPosition="bottom"
             style={StyleSheet.absoluteFill}
           />

@@ -11,7 +11,7 @@ export function EventCover({ event, square, full, style }) {
       placeholder={full ? coverSource(event, 'card') : undefined}
       placeholderContentFit="cover"
       recyclingKey={event.coverPath ?? event.poster}
-      alt=""
+      accessibilityLabel=""
       style={[styles.cover, square && { width: square, height: square, borderRadius: radius.control }, style]}
     />
   );

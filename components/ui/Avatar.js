@@ -28,7 +28,9 @@ export function Avatar({ person, uri, size = 40 }) {
       ) : (
         <Icon icon={UserRound} size={size / 2} tone="page" />
       )}
-      {Boolean(source) && <Image source={source} recyclingKey={source} alt="" style={StyleSheet.absoluteFill} />}
+      {Boolean(source) && (
+        <Image source={source} recyclingKey={source} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+      )}
     </View>
   );
 }

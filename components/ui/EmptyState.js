@@ -9,7 +9,7 @@ import { Text } from './Text';
 export function EmptyState({ title, message, action, children, ...props }) {
   return (
     <Column gap="l" style={styles.state} {...props}>
-      <Image source={require('../../assets/brand/empty.webp')} alt="" style={styles.picture} />
+      <Image source={require('../../assets/brand/empty.webp')} accessibilityLabel="" style={styles.picture} />
       <Column gap="xs">
         <Text variant="title" aria-level={2} centred>
           {title}

@@ -4,5 +4,7 @@ import { Image } from 'expo-image';
 export function Mark({ size = 44 }) {
   const glow = size * 0.2;
   const box = { width: size + 2 * glow, height: size + 2 * glow, margin: -glow };
-  return <Image source={require('../../assets/brand/mark.webp')} alt="" contentFit="contain" style={box} />;
+  return (
+    <Image source={require('../../assets/brand/mark.webp')} accessibilityLabel="" contentFit="contain" style={box} />
+  );
 }

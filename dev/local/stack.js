@@ -26,3 +26,6 @@ export async function startSupabase(instance, { rebuild = false, providers = tru
 }
 
 export const stopSupabase = (instance) => supabase(instance, 'stop');
+
+// `supabase status` succeeds even when nothing runs.
+export const isRunning = ({ apiPort }) => fetch(`http://127.0.0.1:${apiPort}`).then(Boolean, () => false);
