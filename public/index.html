@@ -22,7 +22,7 @@
         height: 100%;
         flex: 1;
       }
-      :focus-visible {
+      :focus-visible:not(input, textarea) {
         outline: 2px solid #7db7f0;
         outline-offset: -2px;
       }

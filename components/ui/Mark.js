@@ -1,10 +1,10 @@
 import { Image } from 'expo-image';
 
-/** The lantern. Its glow spills over its neighbours, so it takes less room than it draws. */
-export function Mark({ size = 44 }) {
-  const glow = size * 0.2;
-  const box = { width: size + 2 * glow, height: size + 2 * glow, margin: -glow };
-  return (
-    <Image source={require('../../assets/brand/mark.webp')} accessibilityLabel="" contentFit="contain" style={box} />
-  );
-}
+export const Mark = ({ size = 40 }) => (
+  <Image
+    source={require('../../assets/brand/mark.webp')}
+    accessibilityLabel=""
+    contentFit="contain"
+    style={{ width: size * 0.8, height: size }}
+  />
+);

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, duration, radius, size, space } from '../../lib/theme/tokens';
@@ -29,13 +29,14 @@ export default function SheetPanel({ open, tall, onDismiss, children }) {
 
   return (
     <GestureHandlerRootView
-      style={[styles.stage, { marginTop: top + space.xxl }]}
+      style={[styles.stage, styles.clipped, { marginTop: top + space.xxl }]}
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height - HANDLE_HEIGHT)}
     >
       <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onDismiss} />
       {room > 0 && (
         <BottomSheet
           ref={sheet}
+          detached
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
@@ -56,6 +57,8 @@ export default function SheetPanel({ open, tall, onDismiss, children }) {
 
 const styles = StyleSheet.create({
   stage: { flex: 1, width: '100%', maxWidth: size.column, alignSelf: 'center' },
+  // The library's own clipping, which `detached` turns off, is one that a browser scrolls to reach a focused field.
+  clipped: { overflow: Platform.select({ web: 'clip', default: 'hidden' }) },
   background: {
     backgroundColor: color.card,
     borderTopLeftRadius: radius.large,
