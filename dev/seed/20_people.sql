@@ -51,6 +51,6 @@ update public.profiles
 set payout_status = 'active', payout_account_id = 'demo_account_' || nextval('demo.provider_ids')
 where id in (select demo.id(host) from demo.events where euros > 0);
 
-insert into public.verifications (user_id, status, reviewed_by, created_at)
-select demo.id(name), 'verified', demo.id('Nora Diallo'), now() - interval '60 days'
+insert into public.verifications (user_id, status, reviewed_by, created_at, decided_at)
+select demo.id(name), 'verified', demo.id('Nora Diallo'), now() - interval '81 days', now() - interval '80 days'
 from demo.people where verified and role <> 'staff';

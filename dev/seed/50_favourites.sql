@@ -6,7 +6,9 @@ insert into public.favourites (user_id, event_id, created_at)
 select demo.id(person), (demo.event(title)).id, now() - ago::interval
 from (values
   ('Léa Martin', 'Grande tablée', '3 hours'),
-  ('Léa Martin', 'Le bistrot est à nous', '1 day'),
+  ('Léa Martin', 'Balade dans les vignes', '1 day'),
+  ('Léa Martin', 'Votre premier bol', '2 days'),
+  ('Léa Martin', 'Deux nuits de bivouac', '3 days'),
   ('Léa Martin', 'Bal swing', '4 days'),
   ('Léa Martin', 'Dîner flottant', '11 days'),
   ('Léa Martin', 'Lever de soleil au mont Thou', '24 days'),

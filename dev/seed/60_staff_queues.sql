@@ -1,14 +1,18 @@
-insert into public.reports (reporter_id, event_id, reason, status, created_at, note)
-select demo.id(person), (demo.event(title)).id, reason::public.report_reason, status::public.report_status,
-  now() - ago::interval, demo.typeset(note)
+insert into public.reports (reporter_id, event_id, reason, created_at, note)
+select demo.id(person), (demo.event(title)).id, reason::public.report_reason, now() - ago::interval, demo.typeset(note)
 from (values
-  ('Alice F.', 'Afrobeats', 'unsafe', 'open', '2 days',
+  ('Arthur R.', 'Poker', 'scam', '26 hours', 'Après ma réservation, il m’a demandé d’apporter 300 € en liquide.'),
+  ('Clara L.', 'Poker', 'inappropriate', '9 hours', 'Cela ressemble fort à des jeux d’argent clandestins.'),
+  ('Baptiste V.', 'Poker', 'unsafe', '2 hours', 'La dernière fois, la porte du sous-sol est restée fermée à clé.'),
+  ('Alice F.', 'Afrobeats', 'unsafe', '2 days',
     'Je connais cet entrepôt : il n’avait qu’une sortie l’an dernier. Pour 150 personnes, cela m’inquiète.'),
-  ('Amine G.', 'Soirée VIP', 'scam', 'actioned', '1 day',
-    'On me réclame 200 € de caution par virement pour obtenir l’adresse.')
-) as filed (person, title, reason, status, ago, note);
+  ('Adèle C.', 'Gravel', 'other', '5 hours', 'Le point sur la carte ne correspond pas au lieu du rendez-vous.'),
+  ('Amine G.', 'Soirée VIP', 'scam', '1 day', 'On me réclame 200 € de caution par virement pour obtenir l’adresse.')
+) as filed (person, title, reason, ago, note);
 
-update public.events set status = 'suspended' where id in (select demo.id(title) from demo.events where traits ~ 'suspended');
+select public.suspend_event(demo.id('Nora Diallo'), demo.id(title),
+  'Vous demandez aux invités un virement en dehors de Lampion.', reports_read_up_to => now())
+from demo.events where traits ~ 'suspended';
 
 insert into public.support_threads (id, user_id, subject_event_id, status, has_unread_reply)
 select demo.id(thread), demo.id(person), case when title is not null then (demo.event(title)).id end,

@@ -1,3 +1,6 @@
+-- Marks the next day's events as reminded, or the first run of the jobs would write to all their guests.
+select public.send_reminders();
+
 -- Loading has dated every notice today. Léa's and Malik's are written afresh, in the order that they would have come.
 delete from public.notifications where user_id in (select demo.id(name) from demo.people);
 
@@ -23,7 +26,7 @@ notice (recipient, kind, data, sent_at) as (
   select organiser_id, 'own_event_featured', private.event_notice(event), now() - interval '3 days'
   from public.events event where featured
   union all
-  select user_id, 'id_verified', '{}', created_at + interval '2 hours' from public.verifications
+  select user_id, 'id_verified', '{}', decided_at from public.verifications
   union all
   select user_id, 'support_reply', jsonb_build_object('threadId', id), updated_at
   from public.support_threads where has_unread_reply
