@@ -40,6 +40,33 @@ export default {
   // The door
 
   // Support and deletion
+  message_empty: 'Write a message, or add a picture.',
+  message_too_long: 'A message can have 2,000 characters at most.',
+  too_many_messages: 'You have sent many messages this hour. Try again a little later.',
+  too_many_threads: 'You can start 10 conversations a day. Write in one that is already open.',
+  thread_full: 'This conversation has reached 200 messages. Start a new one.',
+  thread_not_found: 'This conversation does not exist, or is not yours.',
+  thread_changed: 'A new message has just arrived. Read it before closing.',
+  ticket_not_found: 'This ticket could not be found.',
 
   // Safety and staff
+  report_reason_required: 'Choose a reason.',
+  report_note_length: 'The note can have 1,000 characters at most.',
+  already_reported: 'You have reported this event three times, and the team has it in hand.',
+  report_limit: 'You can send 20 reports a day. For anything more, write to Support.',
+  own_event: 'This is your own event.',
+  request_reused: 'This request was already used for something else. Go back and start again.',
+  block_limit: 'You can block 200 organisers. Unblock one in Settings first.',
+  person_not_found: 'This account no longer exists.',
+  picture_required: 'Add this picture.',
+  identity_pending: 'Your pictures are already being reviewed.',
+  identity_verified: 'Your identity is already verified.',
+  identity_limit: 'You can ask for a check 5 times a day. Try again tomorrow.',
+  reason_required: 'Give a reason.',
+  reason_length: 'The reason can have 500 characters at most.',
+  own_case: 'This concerns you, so a colleague must decide it.',
+  already_decided: 'A colleague has just decided this. What you see is now up to date.',
+  cannot_feature: 'Only a public, published, upcoming event can be featured.',
+  restore_too_late: 'This event was still suspended at its start, so it can only be cancelled.',
+  organiser_suspended: 'Its organiser is suspended. Restore their account first.',
 };

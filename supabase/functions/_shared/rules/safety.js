@@ -1,12 +1,12 @@
 import { z } from 'zod';
+import { MAX_REPORT_NOTE, REPORT_REASONS } from './reports.js';
+import { typedParagraphs } from './typedInput.js';
 
-export const REPORT_REASONS = ['scam', 'unsafe', 'inappropriate', 'other'];
-export const MAX_REPORT_NOTE = 1000;
 export const MAX_STAFF_REASON = 500;
 
 export const reportForm = z.object({
   reason: z.enum(REPORT_REASONS, 'report_reason_required'),
-  note: z.string().trim().max(MAX_REPORT_NOTE, 'report_note_length').default(''),
+  note: typedParagraphs(MAX_REPORT_NOTE, 'report_note_length').default(''),
 });
 
 /** Why staff decide as they do. The person concerned reads it when it goes against them. */
