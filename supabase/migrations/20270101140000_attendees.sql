@@ -4,11 +4,34 @@ language sql immutable parallel safe as $$
   select lower(extensions.unaccent('extensions.unaccent'::regdictionary, normalize(name, nfkc)))
 $$;
 
--- Stored, because a guest list sorts and searches up to 5,000 names at each keystroke.
-alter table public.profiles add column name_key text collate "C"
-  generated always as (translate(private.plain_letters(coalesce(display_name, '')), '''-.', '')) stored;
+create function private.name_key(name text) returns text
+language sql immutable as $$
+  select translate(private.plain_letters(coalesce(name, '')), '''-.', '')
+$$;
 
+-- Kept on the ticket, so that a guest list is sorted, searched and counted in one index, without 5,000 profiles.
+alter table public.tickets add column holder_key text collate "C" not null default '';
+create index on public.tickets (event_id, holder_key, serial) include (status);
 create index on public.tickets (event_id) where status = 'used';
+
+create function private.set_holder_key() returns trigger
+language plpgsql as $$
+begin
+  new.holder_key := private.name_key((select display_name from public.profiles where id = new.holder_id));
+  return new;
+end $$;
+
+create trigger set_holder_key before insert on public.tickets for each row execute function private.set_holder_key();
+
+create function private.renew_holder_keys() returns trigger
+language plpgsql as $$
+begin
+  update public.tickets set holder_key = private.name_key(new.display_name) where holder_id = new.id;
+  return null;
+end $$;
+
+create trigger renew_holder_keys after update of display_name on public.profiles
+  for each row when (new.display_name is distinct from old.display_name) execute function private.renew_holder_keys();
 
 create function private.require_doorkeeper(actor uuid, event_id uuid) returns public.events
 language plpgsql stable as $$
@@ -83,22 +106,19 @@ begin
     from regexp_split_to_table(private.plain_letters(search), '[\s''.,-]+') as word where word <> '');
 
   return (
-    with matching as (
-      select ticket.id, ticket.serial, ticket.status, holder.name_key
-      from public.tickets ticket join public.profiles holder on holder.id = ticket.holder_id
-      where ticket.event_id = event.id and (holder.name_key like all (patterns) or ticket.serial = number)),
+    with matching as not materialized (
+      select ticket, serial, status, holder_key from public.tickets ticket
+      where event_id = event.id and (holder_key like all (patterns) or serial = number)),
     page as (
-      select *, row_number() over (order by name_key, serial) as place
-      from (
-        select * from matching
-        where status = coalesce(list_attendees.status, status) and (name_key, serial) > (last_seen[2], last_seen[1]::int)
-        order by name_key, serial limit page_size + 1) first_rows)
+      select *, row_number() over (order by holder_key, serial) as place from matching
+      where (list_attendees.status is null or status = list_attendees.status)
+        and (holder_key, serial) > (last_seen[2], last_seen[1]::int)
+      order by holder_key, serial limit page_size + 1)
     select jsonb_build_object(
       'attendees', array(
-        select private.attendee(ticket, event.time_zone) from page join public.tickets ticket using (id)
-        where place <= page_size order by place),
+        select private.attendee(ticket, event.time_zone) from page where place <= page_size order by place),
       'next', (
-        select serial || ' ' || name_key from page
+        select serial || ' ' || holder_key from page
         where place = page_size and exists (select from page where place > page_size)),
       'counts', (
         select jsonb_build_object(

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { refusalOf, sql, visitor } from '../../helpers/backend.js';
 import { giveCrowd } from '../../helpers/crowd.js';
 import { createEvent, giveTickets } from '../../helpers/events.js';
-import { createOrganiser, createPerson } from '../../helpers/people.js';
+import { createGuest, createOrganiser, createPerson } from '../../helpers/people.js';
 
 const NAMES = ['Zoé Cœur', 'Stéphane', 'Émile Roux', 'Jean-Luc N’Diaye', 'anaïs', '李娜'];
 
@@ -55,6 +55,16 @@ test('an organiser sees the price paid and a public face, and no code or e-mail'
   expect(attendee.priceCents).toBe(1500);
   expect(Object.keys(attendee.holder).sort()).toEqual(['id', 'name', 'photoPath', 'verified']);
   for (const hidden of [tickets[0].code, tickets[0].short_code]) expect(JSON.stringify(attendee)).not.toContain(hidden);
+});
+
+test('a guest is found under their new name, and under none once their account is deleted', async () => {
+  const [guest, party] = [await createGuest(), await createEvent({ organiser })];
+  await giveTickets(guest, party);
+  const found = () => namesFor({ event_id: party.id, search: 'maelle' });
+  await guest.rpc('update_profile', { changes: { name: 'Maëlle' } });
+  expect(await found()).toEqual(['Maëlle']);
+  await guest.invoke('account/delete');
+  expect(await found()).toEqual([]);
 });
 
 test('nobody else reads the list or the counter', async () => {
