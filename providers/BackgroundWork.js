@@ -5,6 +5,8 @@ import { useFreshAccount } from '../lib/account/useAccount';
 import { useLanguageSync } from '../lib/account/useLanguageSync';
 import { watchNetwork } from '../lib/backend/connection';
 import { keepCacheFresh } from '../lib/cache/freshness';
+import { usePush } from '../lib/notifications/usePush';
+import { openPath } from '../navigation/openPath';
 
 /** What runs for as long as the app does, whatever the screen. */
 export function BackgroundWork() {
@@ -13,5 +15,6 @@ export function BackgroundWork() {
   useEffect(() => watchUser(switchUser), []);
   useFreshAccount();
   useLanguageSync();
+  usePush(openPath);
   return null;
 }

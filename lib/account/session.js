@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { wipeAccountStorage } from '../cache/accountStorage';
 import { persistCache } from '../cache/persistence';
 import { queryClient } from '../cache/queryClient';
+import { releasePhone } from '../notifications/registration';
 import { sessionRestored, signedIn, signedOut, welcomePassed } from '../store/sessionSlice';
 import { currentUserId, store } from '../store/store';
 import { revokeSession } from './authRepository';
@@ -34,6 +35,7 @@ export async function switchUser(user) {
 }
 
 export async function signOut() {
+  await releasePhone();
   await revokeSession();
   await switchUser(null);
 }

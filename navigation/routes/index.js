@@ -5,6 +5,7 @@ import { doorRoutes } from './door';
 import { eventRoutes } from './events';
 import { hostingRoutes } from './hosting';
 import { safetyRoutes } from './safety';
+import { settingsRoutes } from './settings';
 import { supportRoutes } from './support';
 import { ticketRoutes } from './tickets';
 
@@ -26,6 +27,7 @@ export const PUSHED_ROUTES = [
   ...ticketRoutes,
   ...hostingRoutes,
   ...doorRoutes,
+  ...settingsRoutes,
   ...supportRoutes,
   ...safetyRoutes,
   { name: 'NotFound', path: '*', component: NotFoundScreen },

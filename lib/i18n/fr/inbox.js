@@ -10,7 +10,9 @@ export default {
   push: {
     channel: 'Réservations et événements',
     title: 'On vous tient au courant ?',
-    message:
+    toHost:
+      'Sachez quand quelqu’un réserve, et quand votre versement est en route. Vous choisissez ce que vous recevez dans les réglages.',
+    toGuest:
       'Recevez un rappel la veille, et sachez aussitôt si un événement est déplacé ou annulé. Vous choisissez ce que vous recevez dans les réglages.',
     accept: 'Activer les notifications',
   },
