@@ -27,8 +27,9 @@ create table public.listings (
 create index listings_by_date on public.listings (
   start_at, id, end_at, local_start, last_day, price_cents, age_min, age_max, lat, lng
 ) include (local_end, category, theme_id, organiser_id, published_at, time_zone);
-create index listings_by_price on public.listings (price_cents, start_at, id, end_at, local_start, last_day, lat, lng)
-  include (category, organiser_id);
+create index listings_by_price on public.listings (
+  price_cents, start_at, id, end_at, local_start, last_day, age_min, age_max, lat, lng
+) include (category, organiser_id);
 create index listings_by_theme on public.listings (theme_id, start_at, id, end_at) include (organiser_id);
 create index listings_by_category on public.listings (
   category, start_at, id, end_at, local_start, last_day, price_cents, age_min, age_max, lat, lng
@@ -36,13 +37,25 @@ create index listings_by_category on public.listings (
 create index listings_by_organiser on public.listings (organiser_id, start_at, id);
 create index listings_by_publication on public.listings (published_at);
 create index listings_featured on public.listings (start_at, id) where featured;
+create index listings_by_latitude on public.listings (
+  lat, lng, start_at, end_at, local_start, last_day, price_cents, age_min, age_max
+) include (id, local_end, category, theme_id, organiser_id, time_zone);
+-- Only for nearest-first and the map's cells: the planner cannot estimate a search by it, as it can by latitude.
 create index listings_by_point on public.listings using gist (point(lng, lat))
-  include (lat, lng, id, start_at, end_at, organiser_id);
+  include (lat, lng, id, start_at, end_at, local_start, last_day, price_cents, age_min, age_max, category, organiser_id, featured);
 create index listings_by_term on public.listings using gin (terms) with (fastupdate = off);
 
 alter table public.listings enable row level security;
 create policy "Anyone reads listings" on public.listings for select using (true);
 grant select on public.listings to anon, authenticated;
+
+-- To fill a page, a search can sort all its matches, or walk the table in order until it has met enough of them.
+-- The two cost the same when a page's worth is met within this many rows.
+create function private.sample_size() returns int
+language plpgsql stable as $$
+begin
+  return (select sqrt(20 * greatest(reltuples, 1000)) from pg_catalog.pg_class where oid = 'public.listings'::regclass);
+end $$;
 
 -- Apart from the listing, so that a sale never rewrites its indexes.
 create table private.sold_out_listings (

@@ -1,6 +1,6 @@
 -- How an event's text becomes the terms of its listing.
 -- Fields are numbered as they rank: 1 title, 2 theme, 3 category, 4 town, 5 venue.
--- Every word is a term as it stands ("jazz"), and again under each of these fields that holds it ("#1jazz").
+-- Every word is a term in the singular ("conte"), and again under each of these fields that holds it ("#1conte").
 
 create function private.words_of(phrase text) returns text[]
 language plpgsql immutable parallel safe as $$
@@ -14,6 +14,13 @@ language plpgsql immutable parallel safe as $$
 begin
   return private.words_of(translate(phrase, '-‐‑''’ʼ`´', ''));
 end $$;
+
+create function private.singular(word text) returns text
+language sql immutable parallel safe as $$
+  select case
+    when word like '___%s' or word like '__%ux' or (word like '__s' and word !~ '[aeiouy]') then left(word, -1)
+    else word end
+$$;
 
 create function private.field_term(field int, word text) returns text
 language sql immutable parallel safe as $$
@@ -38,19 +45,26 @@ language sql immutable parallel safe as $$
     else '' end
 $$;
 
-create function private.listing_terms(fields text[], description text) returns tsvector
+-- Each word of an event, with the number of its field. The description has none.
+create function private.listing_words(fields text[], description text) returns table (field int, word text)
+language sql immutable parallel safe as $$
+  select field, unnest(private.words_of(fields[field]) || private.welded_words(fields[field]))
+  from generate_subscripts(fields, 1) field
+  union all
+  -- Prose is full of elisions, and "l'une" is not "lune": only its hyphens are welded.
+  select null, unnest(private.words_of(description) || private.welded_words((
+    select string_agg(chunk, ' ') from string_to_table(description, ' ') chunk where chunk like '%_-_%')))
+$$;
+
+create function private.index_text(fields text[], description text, out words text[], out terms tsvector)
 language plpgsql immutable parallel safe as $$
 begin
-  return array_to_tsvector(
-    private.title_term(private.words_of(fields[1]))
-    || array(
-      select unnest(array[word, private.field_term(field, word)])
-      from generate_subscripts(fields, 1) field,
-        unnest(private.words_of(fields[field]) || private.welded_words(fields[field])) word)
-    || private.words_of(description)
-    -- Prose is full of elisions, and "l'une" is not "lune": only its hyphens are welded.
-    || private.welded_words((
-      select string_agg(chunk, ' ') from string_to_table(description, ' ') chunk where chunk like '%_-_%')));
+  select array_agg(word), array_to_tsvector(
+    array[private.title_term(private.words_of(fields[1]))]
+    || array_agg(private.singular(word))
+    || array_agg(private.field_term(field, private.singular(word))) filter (where field is not null))
+  into words, terms
+  from private.listing_words(fields, description);
 end $$;
 
 -- Every word that a listing has ever held. It only proposes terms to look for, so a word that has gone changes nothing.

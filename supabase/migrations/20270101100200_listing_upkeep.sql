@@ -14,32 +14,30 @@ begin
   perform from public.events where id in (select unnest(ids)) order by id for no key update;
   delete from public.listings where id in (select unnest(ids));
 
-  with listed as (
-    insert into public.listings
-    select
-      event.id, event.organiser_id, event.theme_id, event.start_at, event.end_at, local_start, local_end,
-      event.published_at,
-      round(coalesce(address.lat, town.lat)::numeric, 3), round(coalesce(address.lng, town.lng)::numeric, 3),
-      event.category, event.price_cents,
-      greatest(local_start, local_end - interval '6 hours 1 microsecond')::date,
-      event.age_min, event.age_max, event.featured, event.time_zone,
-      private.listing_terms(
-        array[
-          event.title, theme.name || ' ' || theme.name_en, private.category_names(event.category), town.name,
-          address.venue_name],
-        event.description)
+  with indexed as (
+    select event.*, indexed.*, coalesce(address.lat, town.lat) as lat, coalesce(address.lng, town.lng) as lng,
+      event.start_at at time zone event.time_zone as local_start, event.end_at at time zone event.time_zone as local_end
     from public.events event
     join public.themes theme on theme.id = event.theme_id
     join public.towns town on town.code = event.town_code
     left join public.event_addresses address on address.event_id = event.id,
-    lateral (
-      select event.start_at at time zone event.time_zone, event.end_at at time zone event.time_zone
-    ) wall (local_start, local_end)
+    private.index_text(
+      array[
+        event.title, theme.name || ' ' || theme.name_en, private.category_names(event.category), town.name,
+        address.venue_name],
+      event.description) indexed
     where event.id in (select unnest(ids)) and event.visibility = 'public' and event.status = 'published'
-    returning terms
+  ), listed as (
+    insert into public.listings
+    select
+      id, organiser_id, theme_id, start_at, end_at, local_start, local_end, published_at,
+      round(lat::numeric, 3), round(lng::numeric, 3), category, price_cents,
+      greatest(local_start, local_end - interval '6 hours 1 microsecond')::date,
+      age_min, age_max, featured, time_zone, terms
+    from indexed
   )
   insert into private.known_words
-  select distinct word from listed, unnest(tsvector_to_array(terms)) word where left(word, 1) not in ('#', '=')
+  select distinct word from indexed, unnest(words) word
   order by word -- Two events that bring the same new words then wait for each other, and cannot deadlock.
   on conflict do nothing;
 

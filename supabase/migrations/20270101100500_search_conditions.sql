@@ -29,10 +29,7 @@ $$;
 
 create function private.lies_in_box(south float8, west float8, north float8, east float8) returns text
 language sql stable as $$
-  select format(
-    'point(lng, lat) <@ box(point(%2$s, %1$s), point(%4$s, %3$s))'
-    ' and lat between %1$L and %3$L and lng between %2$L and %4$L',
-    south, west, north, east)
+  select format('lat between %L and %L and lng between %L and %L', south, north, west, east)
 $$;
 
 create function private.kilometres_from(place private.search_place) returns text
@@ -68,8 +65,8 @@ language plpgsql stable as $$
 begin
   return format(
     $sql$start_at > now() and organiser_id is distinct from %1$L
-    and id not in (select id from private.sold_out_listings)
-    and (price_cents = 0 or organiser_id in (select id from public.profiles where payout_status = 'active'))
+    and not exists (select from private.sold_out_listings sold_out where sold_out.id = listings.id offset 0)
+    and (price_cents = 0 or (select payout_status from public.profiles host where host.id = organiser_id) = 'active')
     and coalesce(private.age_on(%2$L, local_start::date) <@ int4range(age_min, age_max, '[]'), true)
     and (
       id not in (
@@ -109,7 +106,7 @@ begin
     'notEnded', 'end_at > now()',
     'notBlocked', private.condition('organiser_id <> all (%L)', (
       select array_agg(organiser_id) from public.blocked_organisers where user_id = viewer)),
-    'text', case when filters."text" is not null then private.holds_terms(words.widest) end,
+    'text', words.condition,
     'dates', nullif(concat_ws(' and ',
       private.condition('last_day >= %L', filters."from"),
       private.condition('local_start < %1$L and start_at < %1$L::date + 1', filters."to" + 1),

@@ -1,3 +1,22 @@
+-- Counts the matches under each of `options`, which maps names to conditions. One pass usually settles them all.
+-- When there are too many matches for that, the options that it left short of the limit are counted by themselves.
+create function private.count_options(conditions jsonb, options jsonb) returns jsonb
+language plpgsql stable as $$
+declare
+  pass_limit int := (select 2 * private.count_limit() * count(*) from jsonb_object_keys(options));
+  counts jsonb;
+  passed int;
+begin
+  execute format('select jsonb_build_object(%s), count(*) from (select * from public.listings where %s limit %s) found',
+    (select string_agg(format('%L, count(*) filter (where %s)', key, value), ', ') from jsonb_each_text(options)),
+    private.all_of(conditions), pass_limit) into counts, passed;
+  return (
+    select jsonb_object_agg(key, case
+      when passed = pass_limit and value::int < private.count_limit() then private.count_listings(conditions, options ->> key)
+      else least(value::int, private.count_limit()) end)
+    from jsonb_each_text(counts));
+end $$;
+
 -- The figures beside the options of the filter sheet. Each ignores its own filter.
 create function public.count_events(filters jsonb default null, place jsonb default null) returns jsonb
 language plpgsql stable security definer set search_path = '' set jit = off as $$
@@ -6,12 +25,12 @@ declare
 begin
   return jsonb_build_object(
     'total', private.count_listings(conditions),
-    'categories', (
-      select jsonb_object_agg(name, private.count_listings(conditions - 'categories', format('category = %L', name)))
-      from unnest(enum_range(null::public.event_category)) name),
-    'when', (
-      select jsonb_object_agg(period, private.count_listings(conditions - 'dates', private.runs_during(period)))
-      from unnest(array['tonight', 'weekend', 'week']) period));
+    'categories', private.count_options(conditions - 'categories', (
+      select jsonb_object_agg(name, format('category = %L', name))
+      from unnest(enum_range(null::public.event_category)) name)),
+    -- The week holds the other two periods.
+    'when', private.count_options(conditions || jsonb_build_object('dates', private.runs_during('week')), jsonb_build_object(
+      'tonight', private.runs_during('tonight'), 'weekend', private.runs_during('weekend'), 'week', 'true')));
 end $$;
 
 -- The wider values worth offering for a filter, narrowest first, with the condition for each.
