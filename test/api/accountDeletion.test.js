@@ -4,14 +4,14 @@ import { createEvent, giveTickets, inHours } from '../helpers/events.js';
 import { uploadPicture } from '../helpers/files.js';
 import { drainJobs, runJobs } from '../helpers/jobs.js';
 import {
-  amountsSent,
   buy,
-  noticesOf,
   orderRow,
+  payoutsOf,
   placeOrder,
   refundsOf,
   startCheckout,
   ticketsOf,
+  toldOf,
 } from '../helpers/payments.js';
 import { createGuest, createOrganiser, createStaff, signIn } from '../helpers/people.js';
 import { answerThread, writeToSupport } from '../helpers/support.js';
@@ -72,7 +72,7 @@ test('an organiser’s unfinished events are cancelled and refunded, as the prev
 
   expect(await Promise.all(orders.map(refundsOf))).toEqual([[3000], [1500]]);
   expect(await ticketsOf(guest, orders[0])).toMatchObject([{ status: 'void' }, { status: 'void' }]);
-  expect(await noticesOf(guest, 'event_cancelled')).toMatchObject([{ eventId: sold.id, amountCents: 3000 }]);
+  expect(await toldOf(guest, 'event_cancelled')).toMatchObject([{ eventId: sold.id, amountCents: 3000 }]);
   expect(await eventRow(running)).toMatchObject({ status: 'cancelled' });
   expect(await eventRow(draft)).toBeUndefined();
   expect(await guest.rpc('event_detail', { event_id: past.id })).toMatchObject({
@@ -110,8 +110,7 @@ test('the preview points out tickets that could still be returned for a refund',
 });
 
 test('money owed for a past event is still paid', async () => {
-  const account = `demo_account_${randomUUID()}`;
-  const organiser = await createOrganiser({ payout_account_id: account });
+  const organiser = await createOrganiser();
   const event = await createEvent({ organiser, price_cents: 1500, start_at: inHours(-9) });
   await giveTickets(await createGuest(), event, 2);
 
@@ -119,7 +118,7 @@ test('money owed for a past event is still paid', async () => {
   await deleteAccount(organiser);
   await sql`update events set start_at = ${inHours(-60)}, end_at = ${inHours(-50)} where id = ${event.id}`;
   await runJobs();
-  expect(await amountsSent('payout', account)).toEqual([2760]);
+  expect(await payoutsOf(event)).toEqual([2760]);
 });
 
 test('two organisers who are each other’s guests can leave at the same instant', async () => {
