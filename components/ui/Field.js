@@ -5,6 +5,18 @@ import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
+export function FieldMessage({ error, hint }) {
+  if (!error && !hint) return null;
+  return (
+    <Row gap="xs" role={error ? 'alert' : undefined}>
+      {Boolean(error) && <Icon icon={CircleAlert} size={15} tone="bad" />}
+      <Text variant="label" tone={error ? 'bad' : 'secondary'} shrink>
+        {error || hint}
+      </Text>
+    </Row>
+  );
+}
+
 /** A label above a control, with a `note` such as a counter beside it, and its error or hint below. */
 export function Field({ label, note, hint, error, style, children }) {
   return (
@@ -20,14 +32,7 @@ export function Field({ label, note, hint, error, style, children }) {
         )}
       </Row>
       {children}
-      {Boolean(error || hint) && (
-        <Row gap="xs" role={error ? 'alert' : undefined}>
-          {Boolean(error) && <Icon icon={CircleAlert} size={15} tone="bad" />}
-          <Text variant="label" tone={error ? 'bad' : 'secondary'} shrink>
-            {error || hint}
-          </Text>
-        </Row>
-      )}
+      <FieldMessage error={error} hint={hint} />
     </Column>
   );
 }

@@ -5,13 +5,13 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** Looks like a field, and opens a sheet or a picker. `arrow={null}` removes its chevron. */
-export function PickerField({ value, placeholder, icon, arrow = ChevronDown, disabled, onPress, ...field }) {
+export function PickerField({ value, placeholder, icon, arrow = ChevronDown, invalid, disabled, onPress, ...field }) {
   return (
     <Field {...field}>
       <Touchable
         label={`${field.label}, ${value || placeholder}`}
         disabled={disabled}
-        style={[fieldBox.box, Boolean(field.error) && fieldBox.invalid]}
+        style={[fieldBox.box, Boolean(invalid || field.error) && fieldBox.invalid]}
         onPress={onPress}
       >
         {icon && <Icon icon={icon} tone="secondary" />}

@@ -13,7 +13,7 @@ const askToDiscard = () =>
   });
 
 /** Asks before a screen with `unsaved` input is left. Returns what to call before leaving on purpose. */
-export function useLeaveGuard(unsaved) {
+export function useLeaveGuard(unsaved, onDiscard) {
   const navigation = useNavigation();
   const allowed = useRef(false);
 
@@ -22,9 +22,11 @@ export function useLeaveGuard(unsaved) {
       navigation.addListener('beforeRemove', async (leaving) => {
         if (!unsaved || allowed.current) return;
         leaving.preventDefault();
-        if (await askToDiscard()) navigation.dispatch(leaving.data.action);
+        if (!(await askToDiscard())) return;
+        onDiscard?.();
+        navigation.dispatch(leaving.data.action);
       }),
-    [navigation, unsaved],
+    [navigation, unsaved, onDiscard],
   );
 
   return useCallback(() => {

@@ -22,12 +22,15 @@ const wallTime = anyWallTime.regex(/^20.*\d$/, 'date_invalid');
 const ageOr = (unstated) => typedCount(EVENT_LIMITS.age, 'age_range').transform((age) => age ?? unstated);
 const orNull = (schema) => schema.nullable().prefault(null);
 
-const venue = z.object({
-  town: z.object({ code: z.string().max(5) }),
-  name: typedLine(EVENT_LIMITS.venueName, 'venue_name_length').prefault(''),
-  address: typedLine(EVENT_LIMITS.address, 'address_length').prefault(''),
-  point: orNull(z.object({ lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) })),
-});
+const venue = z.object(
+  {
+    town: z.object({ code: z.string().max(5) }),
+    name: typedLine(EVENT_LIMITS.venueName, 'venue_name_length').prefault(''),
+    address: typedLine(EVENT_LIMITS.address, 'address_length').prefault(''),
+    point: orNull(z.object({ lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) })),
+  },
+  'venue_required',
+);
 
 const fields = {
   title: typedLine(EVENT_LIMITS.title.max, 'title_length').prefault(''),

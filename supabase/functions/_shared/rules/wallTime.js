@@ -33,6 +33,7 @@ const toMillis = (wall) => Date.parse(`${dayOf(wall)}T${clockOf(wall) || '00:00'
 const toWall = (millis) => new Date(millis).toISOString().slice(0, 16);
 
 export const shiftWall = (wall, millis) => toWall(toMillis(wall) + millis);
+export const millisBetween = (from, to) => toMillis(to) - toMillis(from);
 
 /** What this device's own clock reads at an instant. */
 export function deviceWall(instant = Date.now()) {
