@@ -86,6 +86,12 @@ export function createFormat(t, language) {
       return joined(near && t(`common.${near}`), calendarDay(wall, now, 'long'));
     },
 
+    /** Today's time, or another day's name: "18:06", "Yesterday". */
+    briefMoment(instant) {
+      const [wall, now] = [deviceWall(instant), deviceWall()];
+      return dayOf(wall) === dayOf(now) ? clockOf(wall) : friendlyDay(wall, now);
+    },
+
     /** An instant by the phone's own clock: "Yesterday · 18:06". */
     moment: (instant) => joined(friendlyDay(deviceWall(instant), deviceWall()), clockOf(deviceWall(instant))),
   };

@@ -1,1 +1,9 @@
-export const safetyRoutes = [];
+export const safetyRoutes = [
+  {
+    name: 'VerifyIdentity',
+    path: 'identity',
+    access: 'member',
+    preload: true,
+    load: () => import('../../screens/safety/VerifyIdentityScreen'),
+  },
+];

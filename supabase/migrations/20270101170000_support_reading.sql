@@ -88,14 +88,39 @@ begin
   return checked;
 end $$;
 
--- What a conversation would be about, before its first message.
-create function public.support_subject(event_id uuid default null, ticket_id uuid default null) returns jsonb
+-- What a conversation would be about, before its first message. An order is linked through its first ticket.
+create function public.support_subject(event_id uuid default null, order_id uuid default null) returns jsonb
+language plpgsql stable security definer set search_path = '' as $$
+declare
+  me uuid := (private.require_member(auth.uid())).id;
+  ticket_id uuid := (select id from public.tickets where tickets.order_id = support_subject.order_id order by serial limit 1);
+begin
+  if order_id is not null and ticket_id is null then perform private.refuse('ticket_not_found', 404); end if;
+  event_id := private.checked_support_event(me, event_id, ticket_id);
+  return private.support_subject_view(event_id, ticket_id, me);
+end $$;
+
+-- What a member is likely to write about: their latest orders, events and favourites.
+create function public.my_support_subjects() returns jsonb
 language plpgsql stable security definer set search_path = '' as $$
 declare
   me uuid := (private.require_member(auth.uid())).id;
 begin
-  event_id := private.checked_support_event(me, event_id, ticket_id);
-  return private.support_subject_view(event_id, ticket_id, me);
+  return jsonb_build_object(
+    'tickets', array(
+      select public.support_subject(order_id => bought.id) from public.orders bought
+      where user_id = me and exists (select from public.tickets where order_id = bought.id)
+      order by created_at desc limit 20),
+    'hosted', array(
+      select private.support_subject_view(id, null, me) from public.events
+      where organiser_id = me and status <> 'draft'
+      order by start_at desc limit 20),
+    'saved', array(
+      select private.support_subject_view(event.id, null, me)
+      from public.favourites saved join public.events event on event.id = saved.event_id
+      where saved.user_id = me and private.can_reach_event(event, me) and not private.holds_ticket(event.id, me)
+        and event.organiser_id <> me
+      order by saved.created_at desc limit 20));
 end $$;
 
 create function public.my_support_threads(after jsonb default null) returns jsonb
@@ -120,7 +145,9 @@ begin
   return private.support_thread_page(thread_id, me);
 end $$;
 
-grant execute on function public.support_subject, public.my_support_threads, public.support_thread to authenticated;
+grant execute on function
+  public.support_subject, public.my_support_subjects, public.my_support_threads, public.support_thread
+to authenticated;
 
 -- A picture sent by staff sits in their folder. The policy on messages limits this to the reader's own threads.
 create policy "A thread's author reads its pictures" on storage.objects for select to authenticated

@@ -16,6 +16,7 @@ language sql stable as $$
     'email', person.email,
     'birthDate', person.birth_date,
     'city', person.city,
+    'language', person.language,
     'role', person.role,
     'idStatus', person.id_status,
     'payoutStatus', person.payout_status,

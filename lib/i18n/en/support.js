@@ -1,1 +1,40 @@
-export default {};
+export default {
+  title: 'Support',
+  status: { open: 'Open', answered: 'Answered', closed: 'Closed' },
+  unread: 'New reply',
+  general: 'General question',
+  youSaid: 'You: {{words}}',
+  teamSaid: 'Lampion: {{words}}',
+  staffName: '{{name}}, Lampion team',
+  empty: { title: 'We are here to help', message: 'A question about a ticket, an event or your account? Write to us.' },
+  new: {
+    title: 'New conversation',
+    greeting: 'How can we help?',
+    promise: 'Someone from the team reads every message, and answers here.',
+  },
+  next: {
+    open: 'The team has your message. You will be notified of its reply.',
+    closed: 'This conversation is closed. A new message reopens it.',
+  },
+  subject: {
+    label: 'Subject',
+    hint: 'You can link a ticket or an event.',
+    event: 'Linked event',
+    ticket: {
+      valid: 'Ticket no. {{serial}}',
+      used: 'Ticket no. {{serial}} · used',
+      refunded: 'Ticket no. {{serial}} · refunded',
+      void: 'Ticket no. {{serial}} · void',
+    },
+    tickets: 'Your tickets',
+    hosted: 'Events you host',
+    saved: 'Favourites',
+    nothing: 'Events that you book, host or save will be offered here.',
+  },
+  message: 'Your message',
+  send: 'Send',
+  picture: 'Attached picture',
+  picturePrivate: 'Seen only in this conversation',
+  addPicture: 'Add a picture',
+  removePicture: 'Remove the picture',
+};

@@ -38,7 +38,12 @@ export default {
   },
   identity: {
     title: 'Vérifier mon identité',
-    status: { none: 'Non vérifiée', pending: 'En cours d’examen', verified: 'Vérifiée', rejected: 'Refusée' },
+    status: {
+      none: 'Identité non vérifiée',
+      pending: 'En cours d’examen',
+      verified: 'Identité vérifiée',
+      rejected: 'Vérification refusée',
+    },
     none: {
       title: 'Montrez que c’est bien vous',
       message:
@@ -65,10 +70,12 @@ export default {
     whenDeletedDetail: 'Quelle que soit la réponse, seul le résultat est conservé.',
     id: { name: 'Pièce d’identité', hint: 'Carte, passeport ou permis, date de naissance lisible' },
     selfie: { name: 'Selfie', hint: 'Visage entier, bien éclairé, sans lunettes de soleil' },
-    add: 'Ajouter',
-    change: 'Changer',
+    take: 'Prendre une photo',
+    retake: 'Reprendre',
+    choose: 'Choisir',
+    retry: 'Réessayer',
     send: 'Envoyer pour vérification',
     backToEvent: 'Revenir à l’événement',
   },
-  picture: { camera: 'Prendre une photo', library: 'Choisir dans mes photos', enlarge: 'Agrandir : {{name}}' },
+  picture: { failed: 'Image non chargée. Touchez pour réessayer.', enlarge: 'Agrandir : {{name}}' },
 };

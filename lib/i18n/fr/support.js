@@ -1,1 +1,43 @@
-export default {};
+export default {
+  title: 'Assistance',
+  status: { open: 'Ouverte', answered: 'Répondu', closed: 'Close' },
+  unread: 'Nouvelle réponse',
+  general: 'Question générale',
+  youSaid: 'Vous : {{words}}',
+  teamSaid: 'Lampion : {{words}}',
+  staffName: '{{name}}, équipe Lampion',
+  empty: {
+    title: 'Nous sommes là pour vous',
+    message: 'Une question sur un billet, un événement ou votre compte ? Écrivez-nous.',
+  },
+  new: {
+    title: 'Nouvelle conversation',
+    greeting: 'Comment vous aider ?',
+    promise: 'Une personne de l’équipe lit chaque message et vous répond ici.',
+  },
+  next: {
+    open: 'L’équipe a bien votre message. Une notification vous annoncera sa réponse.',
+    closed: 'Cette conversation est close. Un nouveau message la rouvrira.',
+  },
+  subject: {
+    label: 'Sujet',
+    hint: 'Vous pouvez y lier un billet ou un événement.',
+    event: 'Événement lié',
+    ticket: {
+      valid: 'Billet n° {{serial}}',
+      used: 'Billet n° {{serial}} · utilisé',
+      refunded: 'Billet n° {{serial}} · remboursé',
+      void: 'Billet n° {{serial}} · annulé',
+    },
+    tickets: 'Vos billets',
+    hosted: 'Vos événements',
+    saved: 'Favoris',
+    nothing: 'Les événements que vous réservez, organisez ou gardez en favoris seront proposés ici.',
+  },
+  message: 'Votre message',
+  send: 'Envoyer',
+  picture: 'Image jointe',
+  picturePrivate: 'Visible dans cette conversation seulement',
+  addPicture: 'Ajouter une image',
+  removePicture: 'Retirer l’image',
+};

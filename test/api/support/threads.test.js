@@ -128,9 +128,24 @@ describe('its subject', () => {
       event: { id: event.id, title: event.title },
       ticket: { id: ticket.id, serial: 1 },
     });
-    expect(await guest.rpc('support_subject', { ticket_id: ticket.id })).toEqual(subject);
+    expect(await guest.rpc('support_subject', { order_id: ticket.order_id })).toEqual(subject);
     expect(await refusalOf(writeToSupport(stranger, { ticketId: ticket.id }))).toBe('ticket_not_found');
-    expect(await refusalOf(stranger.rpc('support_subject', { ticket_id: ticket.id }))).toBe('ticket_not_found');
+    expect(await refusalOf(stranger.rpc('support_subject', { order_id: ticket.order_id }))).toBe('ticket_not_found');
+  });
+
+  test('the picker offers one’s own orders, events and favourites, but no event that is out of reach', async () => {
+    const guest = await createGuest();
+    const [booked, hosted, saved, lost] = await Promise.all(
+      [{}, { organiser: guest }, {}, { visibility: 'private' }].map((columns) => createEvent(columns)),
+    );
+    const [ticket] = await giveTickets(guest, booked, 2);
+    await sql`insert into favourites ${sql([booked, saved, lost].map(({ id }) => ({ user_id: guest.id, event_id: id })))}`;
+
+    expect(await guest.rpc('my_support_subjects')).toMatchObject({
+      tickets: [{ event: { id: booked.id }, ticket: { id: ticket.id } }],
+      hosted: [{ event: { id: hosted.id } }],
+      saved: [{ event: { id: saved.id } }],
+    });
   });
 
   test('a private event needs its link, and leaves the thread with it', async () => {

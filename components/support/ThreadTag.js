@@ -1,0 +1,16 @@
+import Archive from 'lucide-react-native/icons/archive';
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import { useTranslation } from 'react-i18next';
+import { Tag } from '../ui/Tag';
+
+const LOOKS = {
+  open: { icon: Clock, tone: 'waiting' },
+  answered: { icon: Check, tone: 'good' },
+  closed: { icon: Archive },
+};
+
+export function ThreadTag({ status }) {
+  const { t } = useTranslation();
+  return <Tag {...LOOKS[status]} label={t(`support.status.${status}`)} />;
+}
