@@ -14,7 +14,7 @@ const idOf = (item) => String(item.id);
 
 const Cell = ({ children }) => <View style={styles.cell}>{children}</View>;
 
-function NextPage({ query }) {
+export function NextPage({ query }) {
   const { t } = useTranslation();
   if (query.isFetchingNextPage) return <Spinner style={styles.more} />;
   if (!query.hasNextPage) return null;

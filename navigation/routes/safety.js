@@ -6,4 +6,5 @@ export const safetyRoutes = [
     preload: true,
     load: () => import('../../screens/safety/VerifyIdentityScreen'),
   },
+  { name: 'Staff', path: 'staff/:queue?/:id?', access: 'staff', load: () => import('../../screens/staff/StaffScreen') },
 ];

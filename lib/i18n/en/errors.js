@@ -101,6 +101,7 @@ export default {
   identity_limit: 'You can ask for a check 5 times a day. Try again tomorrow.',
   reason_required: 'Give a reason.',
   reason_length: 'The reason can have 500 characters at most.',
+  transfer_not_found: 'This money has already gone through.',
   own_case: 'This concerns you, so a colleague must decide it.',
   already_decided: 'A colleague has just decided this. What you see is now up to date.',
   cannot_feature: 'Only a public, published, upcoming event can be featured.',

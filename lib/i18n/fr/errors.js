@@ -101,6 +101,7 @@ export default {
   identity_limit: 'Vous pouvez demander 5 vérifications par jour. Réessayez demain.',
   reason_required: 'Indiquez un motif.',
   reason_length: 'Le motif compte 500 caractères au plus.',
+  transfer_not_found: 'Ce virement est déjà passé.',
   own_case: 'Ce dossier vous concerne : un autre membre de l’équipe doit trancher.',
   already_decided: 'Un autre membre de l’équipe vient de trancher. L’affichage est à jour.',
   cannot_feature: 'Seul un événement public, publié et à venir peut être mis à l’affiche.',
