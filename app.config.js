@@ -10,11 +10,13 @@ const PERMISSION_TEXTS = {
     NSPhotoLibraryUsageDescription:
       'Lampion accède aux photos que vous choisissez pour un profil, un événement ou un message.',
     NSLocationWhenInUseUsageDescription: 'Lampion utilise votre position pour trouver des événements autour de vous.',
+    NSCalendarsUsageDescription: 'Lampion ajoute à votre agenda les événements que vous choisissez.',
   },
   en: {
     NSCameraUsageDescription: 'Lampion uses the camera to scan tickets and to verify your identity.',
     NSPhotoLibraryUsageDescription: 'Lampion reads the photos that you pick for a profile, an event or a message.',
     NSLocationWhenInUseUsageDescription: 'Lampion uses your position to find events around you.',
+    NSCalendarsUsageDescription: 'Lampion adds the events that you choose to your calendar.',
   },
 };
 
@@ -45,9 +47,14 @@ export default {
       monochromeImage: './assets/brand/monochrome-icon.png',
       backgroundColor: PAGE,
     },
-    blockedPermissions: ['RECORD_AUDIO', 'WRITE_SETTINGS', 'SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE'].map(
-      (name) => `android.permission.${name}`,
-    ),
+    blockedPermissions: [
+      'RECORD_AUDIO',
+      'WRITE_SETTINGS',
+      'SYSTEM_ALERT_WINDOW',
+      'READ_EXTERNAL_STORAGE',
+      'READ_CALENDAR',
+      'WRITE_CALENDAR',
+    ].map((name) => `android.permission.${name}`),
     intentFilters: webHost && [
       {
         action: 'VIEW',
@@ -70,6 +77,10 @@ export default {
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: false,
       },
+    ],
+    [
+      'expo-calendar',
+      { calendarPermission: PERMISSION_TEXTS.en.NSCalendarsUsageDescription, remindersPermission: false },
     ],
     ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
     ['expo-notifications', { icon: './assets/brand/notification-icon.png', color: LANTERN }],

@@ -29,6 +29,14 @@ export const tint = {
   bad: '#372B41',
 };
 
+export const mapColor = {
+  sea: '#0E2140',
+  land: '#1A2240',
+  abroad: '#11172E',
+  glow: 'rgba(246, 169, 74, 0.16)',
+  halo: 'rgba(125, 183, 240, 0.25)',
+};
+
 export const avatarFills = ['#8FD3C1', '#F4A9BE', '#F2D478', '#A9C8F5', '#F6BE8A', '#CDB8F2'];
 
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 20, xxl: 24, section: 32, huge: 48, page: 16 };

@@ -30,8 +30,15 @@ export default {
   camera_refused: 'Lampion may not use the camera. You can allow it in your phone’s settings.',
 
   // Discovery
+  location_refused: 'Lampion may not use your position. Allow it in your settings, or choose a town.',
+  location_unavailable: 'Your position could not be found. Try again, or choose a town.',
+  calendar_unavailable: 'Your calendar could not be opened.',
 
   // Favourites and invitations
+  favourites_limit: 'You can keep 200 favourites. Remove one to add another.',
+  invitation_not_found: 'This invitation is no longer open. Ask your host for a new link.',
+  too_many_wrong_links: 'Too many links that lead nowhere. Check yours, or try again in ten minutes.',
+  event_not_private: 'This event is public, so it has no private link.',
 
   // Hosting
   legal_name_length: 'Enter your full name, in 2 to 100 characters.',

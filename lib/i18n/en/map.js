@@ -1,1 +1,5 @@
-export default {};
+export default {
+  label: 'Map',
+  searchHere: 'Search this area',
+  nothingHere: 'No event in this area',
+};

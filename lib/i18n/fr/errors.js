@@ -30,8 +30,16 @@ export default {
   camera_refused: 'Lampion n’a pas accès à l’appareil photo. Vous pouvez l’autoriser dans les réglages du téléphone.',
 
   // Discovery
+  location_refused:
+    'Lampion n’a pas accès à votre position. Autorisez-la dans vos réglages, ou choisissez une commune.',
+  location_unavailable: 'Votre position est introuvable. Réessayez, ou choisissez une commune.',
+  calendar_unavailable: 'Impossible d’ouvrir votre agenda.',
 
   // Favourites and invitations
+  favourites_limit: 'Vous pouvez garder 200 favoris. Retirez-en un pour en ajouter un autre.',
+  invitation_not_found: 'Cette invitation n’est plus ouverte. Demandez un nouveau lien à votre hôte.',
+  too_many_wrong_links: 'Trop de liens qui ne mènent nulle part. Vérifiez le vôtre, ou réessayez dans dix minutes.',
+  event_not_private: 'Cet événement est public : il n’a pas de lien privé.',
 
   // Hosting
   legal_name_length: 'Indiquez votre nom complet, en 2 à 100 caractères.',

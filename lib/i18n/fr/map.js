@@ -1,1 +1,5 @@
-export default {};
+export default {
+  label: 'Carte',
+  searchHere: 'Rechercher dans cette zone',
+  nothingHere: 'Aucun événement dans cette zone',
+};

@@ -1,0 +1,38 @@
+import { lazy, Suspense } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ClockGrid } from './ClockGrid';
+import { Sheet } from './Sheet';
+
+const MonthCalendar = lazy(() => import('./MonthCalendar'));
+
+const thenClose = (onPick, onClose) => (value) => {
+  onPick(value);
+  onClose();
+};
+
+/** Days are written YYYY-MM-DD. */
+export function DatePicker({ title, visible, value, min, onPick, onClose }) {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={title ?? t('common.picker.date')} visible={visible} onClose={onClose}>
+      <View style={styles.month}>
+        <Suspense>
+          <MonthCalendar value={value} min={min} onPick={thenClose(onPick, onClose)} />
+        </Suspense>
+      </View>
+    </Sheet>
+  );
+}
+
+/** Times are written HH:MM. */
+export function TimePicker({ title, visible, value, onPick, onClose }) {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={title ?? t('common.picker.time')} visible={visible} onClose={onClose}>
+      <ClockGrid value={value} onPick={thenClose(onPick, onClose)} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ month: { height: 420, width: '100%', maxWidth: 400, alignSelf: 'center' } });
