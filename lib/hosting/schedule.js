@@ -15,7 +15,7 @@ function startingAt({ start, end }, newStart) {
 function suggestedStart(day, now) {
   if (at(day, USUAL_START) > now) return at(day, USUAL_START);
   const nextHour = shiftWall(now.replace(/\d\d$/, '00'), HOUR);
-  return dayOf(nextHour) === day ? nextHour : at(day, '23:59');
+  return dayOf(nextHour) === day ? nextHour : at(day, '23:55');
 }
 
 export const withStartDay = (times, day, now) =>
