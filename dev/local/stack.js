@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { storeDemoSpecimens } from './specimens.js';
 import { describe, runsInDocker, supabase } from './supabaseCommand.js';
 import { writeFunctionSettings } from './workdir.js';
 
@@ -22,6 +23,7 @@ export async function startSupabase(instance, { rebuild = false, providers = tru
   if (rebuild) await supabase(instance, 'db', 'reset');
   const backend = await describe(instance);
   await waitForFunctions(backend);
+  await storeDemoSpecimens(backend);
   return backend;
 }
 

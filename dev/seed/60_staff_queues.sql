@@ -14,6 +14,16 @@ select public.suspend_event(demo.id('Nora Diallo'), demo.id(title),
   'Vous demandez aux invités un virement en dehors de Lampion.', reports_read_up_to => now())
 from demo.events where traits ~ 'suspended';
 
+-- Their pictures are drawn by dev/local/specimens.js.
+with applicant as (
+  update public.profiles set id_status = 'pending'
+  from (values ('Alice F.', '7 hours'), ('Antoine M.', '3 hours'), ('Amine G.', '20 minutes')) as sent (person, ago)
+  where id = demo.id(person)
+  returning id, ago)
+insert into public.verifications (user_id, id_image_url, selfie_url, created_at)
+select id, format('%s/%s.jpg', id, demo.id('card')), format('%s/%s.jpg', id, demo.id('selfie')), now() - ago::interval
+from applicant;
+
 insert into public.support_threads (id, user_id, subject_event_id, status, has_unread_reply)
 select demo.id(thread), demo.id(person), case when title is not null then (demo.event(title)).id end,
   status::public.thread_status, status = 'answered'

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from './backend.js';
+import { createEvent, giveTickets } from './events.js';
+import { createPerson } from './people.js';
 
 export const REASON = 'The address does not exist.';
 
@@ -30,4 +32,17 @@ export async function readQueue(staff, name, args) {
     after = page.next;
   } while (after);
   return items;
+}
+
+/** A refund of 15 € that has failed four times, and whose next try is a day away. Returns its id. */
+export async function arrangeFailingRefund() {
+  const event = await createEvent({ price_cents: 1500 });
+  const [{ order_id }] = await giveTickets(await createPerson(), event);
+  return sql.begin(async (transaction) => {
+    await transaction`select private.cancel_event(${event.id})`;
+    const [{ id }] = await transaction`
+      update refunds set attempts = 4, last_error = 'The card has been closed' where order_id = ${order_id} returning id`;
+    await transaction`update private.outbox set run_at = now() + interval '1 day' where payload ->> 'id' = ${id}`;
+    return id;
+  });
 }
