@@ -53,6 +53,7 @@ const face = (fontFamily, fontSize, lineHeight, rest) => ({ fontFamily, fontSize
 const figures = { fontVariant: ['tabular-nums'] };
 
 export const type = {
+  verdict: face(font.serif, 48, 56),
   display: face(font.serif, 30, 36),
   title: face(font.serif, 24, 30),
   heading: face(font.serif, 20, 26),

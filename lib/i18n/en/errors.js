@@ -82,6 +82,11 @@ export default {
   // Booking and refunds
 
   // The door
+  door_code_format: 'A ticket’s code has 8 letters and digits, such as K7M4-9QXD.',
+  too_many_wrong_codes: 'Too many wrong codes. Wait a minute, scan the QR code, or find the guest by name.',
+  event_suspended: 'Our team has suspended this event.',
+  refunds_closed: 'Refunds are closed: this event’s payout has been issued.',
+  ticket_void: 'This ticket has already been cancelled.',
 
   // Support and deletion
   message_empty: 'Write a message, or add a picture.',
