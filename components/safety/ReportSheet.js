@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { explain } from '../../lib/i18n/explain';
 import { useBlockOrganiser } from '../../lib/safety/useBlockOrganiser';
 import { useReportForm } from '../../lib/safety/useReportForm';
+import { duration } from '../../lib/theme/tokens';
 import { MAX_REPORT_NOTE, REPORT_REASONS } from '../../supabase/functions/_shared/rules/reports';
 import { Button } from '../ui/Button';
 import { ChoiceList } from '../ui/ChoiceList';
@@ -80,7 +81,8 @@ export function ReportSheet({ event, visible, onClose }) {
 
   function close() {
     onClose();
-    reset();
+    // Once the sheet has slid away, so that the blank form does not flash.
+    if (sent) setTimeout(reset, duration.slow);
   }
 
   const footer = sent ? (

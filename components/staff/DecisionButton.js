@@ -60,7 +60,7 @@ export function DecisionButton({ name, input, person, main, onDecided, ...button
           visible={Boolean(awaitingReason)}
           question={question}
           usualReasons={usualReasons}
-          readerLanguage={person.language}
+          reader={person}
           deciding={deciding}
           onSubmit={({ reason }) =>
             deciding.mutate({ ...awaitingReason, reason }, { onSuccess: () => setAwaitingReason(null) })

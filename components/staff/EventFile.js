@@ -27,7 +27,7 @@ function Organiser({ person, isMe }) {
   return (
     <Section title={t('roles.organiser')}>
       <RowGroup>
-        <PersonRow person={person} detail={`${joined} · ${t('eventCount', { count: person.publishedEvents })}`} />
+        <PersonRow person={person} detail={`${joined}\n${t('eventCount', { count: person.publishedEvents })}`} />
         {!isMe && !person.deleted && (
           <Row wrap spread style={groupedRow}>
             <Row wrap gap="xs">

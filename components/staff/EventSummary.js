@@ -24,6 +24,12 @@ const Fact = ({ icon, children }) => (
   </Row>
 );
 
+const Half = (figure) => (
+  <Column fill>
+    <Figure {...figure} />
+  </Column>
+);
+
 /** The top of an event's file: what it is, and what it has sold. */
 export function EventSummary({ event }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'staff.event' });
@@ -59,13 +65,13 @@ export function EventSummary({ event }) {
         </Column>
       </View>
       <Row wrap>
-        <Row wrap style={styles.pair}>
-          <Figure label={t('price')} value={format.price(event.priceCents)} />
-          <Figure label={t('sold')} value={`${format.number(event.soldCount)} / ${format.number(event.capacity)}`} />
+        <Row style={styles.pair}>
+          <Half label={t('price')} value={format.price(event.priceCents)} />
+          <Half label={t('sold')} value={`${format.number(event.soldCount)} / ${format.number(event.capacity)}`} />
         </Row>
-        <Row wrap style={styles.pair}>
-          <Figure label={t('gross')} value={format.money(event.grossCents)} />
-          <Figure label={t('net')} value={format.money(event.netCents)} />
+        <Row style={styles.pair}>
+          <Half label={t('gross')} value={format.money(event.grossCents)} />
+          <Half label={t('net')} value={format.money(event.netCents)} />
         </Row>
       </Row>
     </>

@@ -11,14 +11,14 @@ import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
 /** Asks why. One of the `usualReasons` is written out in the language of the person who will read it. */
-export function ReasonSheet({ question, usualReasons, readerLanguage, deciding, onSubmit, ...sheet }) {
+export function ReasonSheet({ question, usualReasons, reader, deciding, onSubmit, ...sheet }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'staff' });
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(reasonForm),
     defaultValues: { reason: '' },
   });
   const writeOut = (usual) =>
-    setValue('reason', t(`reason.${usual}.text`, { lng: readerLanguage }), { shouldValidate: true });
+    setValue('reason', t(`reason.${usual}.text`, { lng: reader.language }), { shouldValidate: true });
   return (
     <Sheet
       title={question.title}
@@ -48,7 +48,7 @@ export function ReasonSheet({ question, usualReasons, readerLanguage, deciding, 
         control={control}
         name="reason"
         label={t('reason.label')}
-        hint={t(`person.reads.${readerLanguage}`)}
+        hint={!reader.deleted && t(`reason.reader.${reader.language}`, { name: reader.name })}
         limit={MAX_STAFF_REASON}
       />
     </Sheet>

@@ -31,7 +31,7 @@ function Thread({ thread: { id, author, subject, status, messages, lastMessage }
     <FilePane scrollRef={scrollRef} footer={<Composer draft={draft} label={t('reply')} />}>
       <Column gap="s">
         <RowGroup>
-          <PersonRow person={author} detail={about.filter(Boolean).join(' · ')} />
+          <PersonRow person={author} detail={about.filter(Boolean).join('\n')} />
         </RowGroup>
         {subject && <SubjectStrip subject={subject} onPress={() => follow('events', subject.event.id)} />}
       </Column>

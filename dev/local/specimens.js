@@ -29,7 +29,7 @@ export async function drawSpecimens({ name, born }, turn = 0) {
     <rect x="50" y="50" width="800" height="500" rx="32" fill="#e9eef5"/>
     <g transform="translate(90 170) scale(0.82)">${portrait(look, '#c9d3e0')}</g>
     <g font-family="sans-serif" fill="#1d2b4f">
-      <text x="90" y="125" font-size="42" font-weight="bold">SPÉCIMEN DE DÉMONSTRATION</text>
+      <text x="90" y="125" font-size="38" font-weight="bold">SPÉCIMEN DE DÉMONSTRATION</text>
       <text x="380" y="225" font-size="26">Nom</text>
       <text x="380" y="285" font-size="52" font-weight="bold">${name}</text>
       <text x="380" y="375" font-size="26">Date de naissance</text>

@@ -17,7 +17,7 @@ from demo.events where traits ~ 'suspended';
 -- Their pictures are drawn by dev/local/specimens.js.
 with applicant as (
   update public.profiles set id_status = 'pending'
-  from (values ('Alice F.', '7 hours'), ('Antoine M.', '3 hours'), ('Amine G.', '20 minutes')) as sent (person, ago)
+  from (values ('Clara L.', '7 hours'), ('Antoine M.', '3 hours'), ('Baptiste V.', '20 minutes')) as sent (person, ago)
   where id = demo.id(person)
   returning id, ago)
 insert into public.verifications (user_id, id_image_url, selfie_url, created_at)

@@ -59,10 +59,11 @@ export function useIdentityForm(eventId) {
       error: incomplete && !pictures[kind] && 'picture_required',
       onPick: (picture) => setPictures((current) => ({ ...current, [kind]: picture })),
     }),
-    submit() {
+    submit({ onIncomplete }) {
       const complete = Boolean(pictures.id && pictures.selfie);
       setIncomplete(!complete);
       if (complete) sending.mutate(pictures);
+      else onIncomplete();
     },
   };
 }

@@ -8,7 +8,7 @@ import { showThread } from './useThreads';
 const draftKey = (threadId) => ['messageDraft', threadId];
 
 function faultOf({ body, picture }) {
-  if (body.trim().length > MESSAGE_MAX_LENGTH) return 'message_too_long';
+  if ([...body.trim()].length > MESSAGE_MAX_LENGTH) return 'message_too_long';
   return body.trim() || picture ? null : 'message_empty';
 }
 

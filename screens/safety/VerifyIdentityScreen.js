@@ -1,5 +1,6 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EventStrip } from '../../components/events/EventStrip';
 import { IdentityStatus } from '../../components/safety/IdentityStatus';
@@ -21,7 +22,10 @@ export default function VerifyIdentityScreen({ navigation, route }) {
   const event = useAwaitedEvent(eventId);
   const form = useIdentityForm(eventId);
   const canSend = ['none', 'rejected'].includes(verification.data?.status);
+  const scrollRef = useRef(null);
   useLeaveGuard(canSend && form.unsaved);
+
+  const submit = () => form.submit({ onIncomplete: () => scrollRef.current.scrollToEnd({ animated: false }) });
 
   function backToEvent() {
     const cameFromIt = eventId && ['Event', 'Invitation'].includes(navigation.getState().routes.at(-2)?.name);
@@ -32,7 +36,7 @@ export default function VerifyIdentityScreen({ navigation, route }) {
   const footer = canSend ? (
     <>
       <ErrorNotice error={form.sending.error} />
-      <Button label={t(form.sending.isError ? 'retry' : 'send')} busy={form.sending.isPending} onPress={form.submit} />
+      <Button label={t(form.sending.isError ? 'retry' : 'send')} busy={form.sending.isPending} onPress={submit} />
     </>
   ) : (
     event && <Button label={t('backToEvent')} onPress={backToEvent} />
@@ -44,7 +48,12 @@ export default function VerifyIdentityScreen({ navigation, route }) {
     </Text>
   );
   return (
-    <Screen title={t('title')} footer={footer} onRefresh={canSend ? undefined : verification.refetch}>
+    <Screen
+      title={t('title')}
+      footer={footer}
+      scrollRef={scrollRef}
+      onRefresh={canSend ? undefined : verification.refetch}
+    >
       <QueryState query={verification}>
         {({ status, reason }) => (
           <>

@@ -21,7 +21,7 @@ test('what staff decide', async ({ app, shoot }) => {
   await expect(app.field('Motif')).toBeVisible();
   await shoot('staff-suspend');
 
-  await visit({ app, shoot }, 'verifications', 'Alice F.', 'Valider');
+  await visit({ app, shoot }, 'verifications', 'Clara L.', 'Valider');
   await app.button('Refuser').click();
   await app.button('Illisible').click();
   await shoot('staff-reject');

@@ -39,7 +39,7 @@ export default {
     title: 'Verify identity',
     status: { none: 'Not verified', pending: 'Pending', verified: 'Verified', rejected: 'Rejected' },
     none: {
-      title: 'Show that it’s really you',
+      title: 'It takes two pictures',
       message: 'Hosts open their homes to people they have never met. One check opens every event for verified guests.',
     },
     pending: {
@@ -56,10 +56,10 @@ export default {
     },
     reason: 'The team’s reason',
     forEvent: 'Verified guests only',
-    whoSees: 'Only the Lampion team sees them',
+    whoSees: 'Only our team sees your pictures',
     whoSeesDetail: 'Hosts and guests see a badge, nothing more.',
     whenDeleted: 'Deleted once checked',
-    whenDeletedDetail: 'Whatever the answer, we keep only the result.',
+    whenDeletedDetail: 'We keep only the result.',
     id: { name: 'ID photo', hint: 'ID card, passport or licence, with the birth date legible' },
     selfie: { name: 'Selfie', hint: 'Your whole face, in good light, without sunglasses' },
     take: 'Take a photo',

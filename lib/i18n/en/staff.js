@@ -58,7 +58,7 @@ export default {
     },
     people: {
       title: 'People',
-      detail: 'Accounts, birth dates and suspensions',
+      detail: 'Accounts and suspensions',
       lists: { all: 'All', suspended: 'Suspended', staff: 'Staff' },
       search: 'Name or e-mail',
       empty: 'Every account is under All, where it can be suspended.',
@@ -128,6 +128,7 @@ export default {
   },
   reason: {
     label: 'Reason',
+    reader: { fr: '{{name}} reads French.', en: '{{name}} reads English.' },
     unreadable: { label: 'Unreadable', text: 'The ID photo is blurred or cut off. Take it flat, in good light.' },
     expired: { label: 'Expired', text: 'This document has expired. Send one that is still valid.' },
     mismatch: { label: 'Face differs', text: 'We could not match the selfie with the photo on the document.' },

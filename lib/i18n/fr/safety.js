@@ -45,7 +45,7 @@ export default {
       rejected: 'Vérification refusée',
     },
     none: {
-      title: 'Montrez que c’est bien vous',
+      title: 'Deux photos suffisent',
       message:
         'Les hôtes ouvrent leur porte à des inconnus. Une seule vérification donne accès à tous les événements qui la demandent.',
     },
@@ -64,10 +64,10 @@ export default {
     },
     reason: 'Le motif de l’équipe',
     forEvent: 'Réservé aux invités vérifiés',
-    whoSees: 'Seule l’équipe Lampion les voit',
+    whoSees: 'Seule notre équipe voit vos photos',
     whoSeesDetail: 'Hôtes et invités ne voient qu’un badge.',
     whenDeleted: 'Supprimées après examen',
-    whenDeletedDetail: 'Quelle que soit la réponse, seul le résultat est conservé.',
+    whenDeletedDetail: 'Nous ne gardons que le résultat.',
     id: { name: 'Pièce d’identité', hint: 'Carte, passeport ou permis, date de naissance lisible' },
     selfie: { name: 'Selfie', hint: 'Visage entier, bien éclairé, sans lunettes de soleil' },
     take: 'Prendre une photo',

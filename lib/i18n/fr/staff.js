@@ -62,7 +62,7 @@ export default {
     },
     people: {
       title: 'Membres',
-      detail: 'Comptes, dates de naissance, suspensions',
+      detail: 'Comptes et suspensions',
       lists: { all: 'Tous', suspended: 'Suspendus', staff: 'Équipe' },
       search: 'Nom ou e-mail',
       empty: 'Tout compte figure dans Tous, d’où il peut être suspendu.',
@@ -132,6 +132,7 @@ export default {
   },
   reason: {
     label: 'Motif',
+    reader: { fr: '{{name}} lit le français.', en: '{{name}} lit l’anglais.' },
     unreadable: {
       label: 'Illisible',
       text: 'La photo de la pièce d’identité est floue ou coupée. Prenez-la à plat, bien éclairée.',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { transact } from '../_shared/database.js';
 import { MESSAGE_MAX_LENGTH } from '../_shared/rules/support.js';
+import { lengthOf } from '../_shared/rules/typedInput.js';
 import { serve } from '../_shared/serve.js';
 
 const ids = z.object({ threadId: z.uuid(), messageId: z.uuid() });
@@ -10,7 +11,7 @@ const message = ids
     body: z
       .string()
       .trim()
-      .max(MESSAGE_MAX_LENGTH, 'message_too_long')
+      .refine((text) => lengthOf(text) <= MESSAGE_MAX_LENGTH, 'message_too_long')
       // A field's length limit can cut an emoji in half, which PostgreSQL would refuse.
       .transform((text) => text.toWellFormed())
       .default(''),
