@@ -17,6 +17,16 @@ begin
   return town;
 end $$;
 
+-- PostgreSQL alone would also take "03/04/1990", as the 4th of March.
+create function private.checked_birth_date(typed text) returns date
+language plpgsql stable as $$
+begin
+  if typed !~ '^\d{4}-\d\d-\d\d$' then raise data_exception; end if;
+  return typed::date;
+exception when data_exception then
+  perform private.refuse('birth_date_invalid');
+end $$;
+
 create function private.require_adult(birth_date date, zone text) returns void
 language plpgsql stable as $$
 declare
@@ -47,20 +57,21 @@ language sql stable security definer set search_path = '' as $$
   where me.id = private.member_id()
 $$;
 
-create function public.complete_profile(display_name text, birth_date date, town_code text, language text default 'fr')
+create function public.complete_profile(display_name text, birth_date text, town_code text, language text default 'fr')
 returns jsonb
 language plpgsql security definer set search_path = '' as $$
 declare
   town public.towns := private.checked_town(town_code);
+  born date := private.checked_birth_date(birth_date);
   address text := (select email from auth.users where id = auth.uid());
 begin
   if address is null then perform private.refuse('sign_in_required', 401); end if;
   if language is null or language not in ('fr', 'en') then perform private.refuse('invalid_input'); end if;
-  perform private.require_adult(birth_date, town.time_zone);
+  perform private.require_adult(born, town.time_zone);
 
   -- A repeat changes nothing, which keeps the birth date fixed and makes a retry safe.
   insert into public.profiles (id, email, display_name, birth_date, town_code, city, language)
-  values (auth.uid(), address, private.checked_display_name(display_name), birth_date, town.code, town.name, language)
+  values (auth.uid(), address, private.checked_display_name(display_name), born, town.code, town.name, language)
   on conflict (id) do nothing;
   return public.my_profile();
 end $$;
@@ -72,6 +83,7 @@ declare
   me public.profiles := private.require_member(auth.uid());
 begin
   if jsonb_typeof(changes) is distinct from 'object'
+    or jsonb_typeof(changes -> 'name') <> 'string'
     or changes - '{name,townCode,photoPath,language,mutedTopics}'::text[] <> '{}' then
     perform private.refuse('invalid_input');
   end if;

@@ -29,6 +29,7 @@ describe('profile setup', () => {
     [{ display_name: 'a'.repeat(41) }, 'name_length'],
     [{ town_code: '00000' }, 'town_unknown'],
     [{ birth_date: '1850-01-01' }, 'birth_date_invalid'],
+    [{ birth_date: '03/04/1990' }, 'birth_date_invalid'],
   ])('%j is refused as %s', async (fields, code) => {
     expect(await refusalOf(complete(await signIn(), fields))).toBe(code);
   });

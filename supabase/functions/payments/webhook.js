@@ -8,7 +8,7 @@ import { readInput } from '../_shared/serve.js';
 import { refreshAccount } from './accounts.js';
 
 const secret = Deno.env.get('PAYMENTS_WEBHOOK_SECRET');
-const announcement = z.object({ type: z.string(), id: z.string().min(1).max(255) });
+const announcement = z.object({ type: z.string().max(255), id: z.string().regex(/^[!-~]{1,255}$/) });
 
 async function isSigned(request) {
   if (!secret) return false;
@@ -21,6 +21,10 @@ async function isSigned(request) {
 export async function receiveWebhook({ request }) {
   if (!(await isSigned(request))) throw new Refusal('invalid_signature', 401);
   const { type, id } = await readInput(request, announcement);
-  if (type === 'intent') await recordPayment(await provider.readPayment(id));
-  if (type === 'account') await refreshAccount(id);
+  try {
+    if (type === 'intent') await recordPayment(await provider.readPayment(id));
+    if (type === 'account') await refreshAccount(id);
+  } catch (error) {
+    throw error.gatewayStatus === 404 ? new Refusal('invalid_input', 404) : error;
+  }
 }

@@ -5,7 +5,7 @@ import { Refusal } from '../_shared/refusal.js';
 import { serve } from '../_shared/serve.js';
 
 serve('wallet', {
-  availability: { caller: 'anyone', run: () => ({ open: walletIsOpen() }) },
+  availability: { caller: 'anyone', input: z.object({}), run: () => ({ open: walletIsOpen() }) },
   pass: {
     input: z.object({ ticketId: z.guid() }),
     async run({ userId, input }) {

@@ -9,17 +9,19 @@ export const paymentsOpen = Boolean(address && key);
 
 /** The caller is told only to try again. The message, with the cause, is for the log and the staff console. */
 class GatewayFailure extends Refusal {
-  constructor(message) {
+  constructor(message, gatewayStatus) {
     super('payments_unavailable', 503);
     this.message = message;
+    this.gatewayStatus = gatewayStatus;
   }
 }
 
 /** One request to the provider's gateway: a POST if it has a body. `reply` is the zod schema of the answer. */
 export async function askGateway(path, { body, idempotencyKey, reply }) {
   if (!paymentsOpen) throw new Refusal('payments_closed', 409);
+  let response;
   try {
-    const response = await fetch(`${address}${path}`, {
+    response = await fetch(`${address}${path}`, {
       method: body ? 'POST' : 'GET',
       headers: {
         Authorization: `Bearer ${key}`,
@@ -33,6 +35,6 @@ export async function askGateway(path, { body, idempotencyKey, reply }) {
     return reply.parse(await response.json());
   } catch (error) {
     console.error(`Payment gateway, ${path}: ${error.message}`);
-    throw new GatewayFailure(error.message);
+    throw new GatewayFailure(error.message, response?.status);
   }
 }
