@@ -44,6 +44,6 @@ export default defineConfig([
     },
   },
   { files: NODE, languageOptions: { globals: globals.node } },
-  { files: ['**/*.test.js', 'test/native/**'], languageOptions: { globals: globals.jest } },
+  { files: ['**/*.test.js', 'test/{api,native}/**'], languageOptions: { globals: globals.jest } },
   { files: ['supabase/functions/**/*.js'], languageOptions: { globals: { Deno: 'readonly' } } },
 ]);

@@ -6,7 +6,7 @@ import { eventually } from './eventually.js';
 export const newEmail = () => `${randomUUID()}@lampion.test`;
 
 export const codeMailedTo = (email) =>
-  eventually(async () => (await mailedCodes(backend)).findLast((mail) => mail.email === email)?.code);
+  eventually(async () => (await mailedCodes(backend, email)).findLast((mail) => mail.email === email)?.code);
 
 /** Signs in as the app does, with the code that Supabase mailed. A new address gets a sign-in without a profile. */
 export async function signIn(email = newEmail()) {
