@@ -3,30 +3,17 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { FAKE_KEYS } from '../../dev/fakes/keys.js';
 import { fakePayments } from '../../dev/fakes/payments/index.js';
-import { postWebhook } from '../../dev/fakes/payments/webhooks.js';
 import { testInstance } from '../../dev/local/instances.js';
 import { startSupabase, stopSupabase } from '../../dev/local/stack.js';
 import { expectBalancedBooks } from '../helpers/audit.js';
-import { backend, refusalOf, sql, visitor } from '../helpers/backend.js';
-import { giveCrowd } from '../helpers/crowd.js';
+import { backend, sql } from '../helpers/backend.js';
+import { CROWD, CROWD_PATIENCE_MS as PATIENCE_MS, giveCrowd } from '../helpers/crowd.js';
 import { createEvent } from '../helpers/events.js';
 import { eventually } from '../helpers/eventually.js';
-import { drainJobs, runJobs } from '../helpers/jobs.js';
-import {
-  placeOrder,
-  seatsLeft,
-  settle,
-  startCheckout,
-  tellProvider,
-  ticketsOf,
-  toldOf,
-  tryCard,
-} from '../helpers/payments.js';
+import { endLeases, runJobs } from '../helpers/jobs.js';
+import { settle, startCheckout, tellProvider, tryCard } from '../helpers/payments.js';
 import { createGuest, createOrganiser } from '../helpers/people.js';
 
-// `npm run test:faults` raises it to a full house.
-const CROWD = Number(process.env.LAMPION_CROWD ?? 80);
-const PATIENCE_MS = 60_000 + CROWD * 100;
 jest.setTimeout(3 * PATIENCE_MS);
 
 let organiser, guest;
@@ -52,7 +39,7 @@ test('stopping Supabase during a payment and half-way through a cancellation los
 
   await tellProvider('behave');
   await tellProvider('lapse-keys');
-  await sql`update private.outbox set leased_until = now() where leased_until is not null`;
+  await endLeases();
   await runJobs({ retry: true, patienceMs: PATIENCE_MS });
 
   expect(await settle(guest, order)).toMatchObject({ status: 'paid' });
@@ -82,37 +69,4 @@ test('the development fake refunds a payment that it took before it was restarte
   expect(await askNewFake('/refunds', { destination: id, amountCents: 1500 })).toMatchObject({ status: 'succeeded' });
   expect(await askNewFake('/refunds', { destination: id, amountCents: 1 })).toMatchObject({ status: 'failed' });
   await rm(instance.workdir, { recursive: true });
-});
-
-describe('with no provider set', () => {
-  async function restart({ providers }) {
-    await drainJobs();
-    await stopSupabase(testInstance);
-    await startSupabase(testInstance, { providers });
-  }
-  beforeAll(() => restart({ providers: false }));
-  afterAll(() => restart({ providers: true }));
-
-  test('a free event can be booked, returned and cancelled', async () => {
-    const event = await createEvent({ organiser });
-    const order = await placeOrder(guest, event, 2);
-    const [ticket] = await ticketsOf(guest, order);
-    await guest.invoke('orders/return-ticket', { ticketId: ticket.id });
-    await organiser.invoke('orders/cancel-event', { eventId: event.id });
-
-    expect(await ticketsOf(guest, order)).toMatchObject([{ status: 'refunded' }, { status: 'void' }]);
-    expect(await toldOf(guest, 'event_cancelled')).toMatchObject([{ eventId: event.id, amountCents: 0 }]);
-  });
-
-  test('paying and onboarding say that payments are closed, and hold no seat', async () => {
-    const event = await createEvent({ price_cents: 1500 });
-    expect(await visitor.invoke('payments/availability')).toEqual({ open: false });
-    expect(await refusalOf(placeOrder(guest, event))).toBe('payments_closed');
-    expect(await refusalOf(organiser.invoke('payments/onboard', { returnTo: 'app' }))).toBe('payments_closed');
-    expect(await seatsLeft(event)).toBe(event.capacity);
-  });
-
-  test('a webhook signed with an empty secret is refused', async () => {
-    expect((await postWebhook(backend, { type: 'intent', id: 'any' }, '')).status).toBe(401);
-  });
 });

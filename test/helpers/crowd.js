@@ -1,5 +1,9 @@
 import { sql } from './backend.js';
 
+/** How many tickets the fault tests cancel. `npm run test:faults` raises it to a full house. */
+export const CROWD = Number(process.env.LAMPION_CROWD ?? 80);
+export const CROWD_PATIENCE_MS = 60_000 + CROWD * 100;
+
 const FIRST_NAMES = ['Léa', 'Émile', 'Inès', 'Hugo', 'Chloé', 'Yanis', 'Zoé', 'Noé', 'Maëlle', 'Samir', 'Anaïs'];
 const LAST_NAMES = ['Martin', 'Benali', 'Lefèvre', 'N’Diaye', 'Roux', 'Nguyen', 'Da Silva', 'Girard', 'Petit'];
 
@@ -23,3 +27,7 @@ export async function giveCrowd(event, size) {
     where event_id = ${event.id} and status = 'paid' and id not in (select order_id from tickets where event_id = ${event.id})`;
   return [...(await sql`select * from tickets where event_id = ${event.id} order by serial`)];
 }
+
+export const giveCrowdPhones = (event) => sql`
+  insert into private.push_devices (token, user_id)
+  select 'ExponentPushToken[' || id || ']', holder_id from tickets where event_id = ${event.id}`;

@@ -10,6 +10,9 @@ async function outboxIsQuiet() {
 /** Skips the wait of every row that failed and is backing off. */
 export const makeRetriesDue = () => sql`update private.outbox set run_at = now() where attempts > 0`;
 
+/** Frees the rows of workers that were stopped. */
+export const endLeases = () => sql`update private.outbox set leased_until = now() where leased_until is not null`;
+
 /** Works the outbox until no row is due or leased. Rows that failed stay, backing off. */
 export const drainJobs = ({ patienceMs = 90_000 } = {}) => eventually(outboxIsQuiet, patienceMs);
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { service, sql } from '../../helpers/backend.js';
-import { giveCrowd } from '../../helpers/crowd.js';
+import { giveCrowd, giveCrowdPhones } from '../../helpers/crowd.js';
 import {
   givePhone,
   hangingCalls,
@@ -102,9 +102,7 @@ test('a mailbox that does not exist is not tried again, and holds up no other', 
 test('250 holders are pushed in batches of 100, and mailed once each', async () => {
   const gala = await createEvent({ capacity: 250, title: randomUUID() });
   await giveCrowd(gala, 250);
-  await sql`
-    insert into private.push_devices (token, user_id)
-    select 'ExponentPushToken[' || id || ']', holder_id from tickets where event_id = ${gala.id}`;
+  await giveCrowdPhones(gala);
   await sql`
     select private.notify(holder_id, 'event_suspended', private.event_notice(events))
     from tickets join events on events.id = event_id where event_id = ${gala.id}`;
