@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { ErrorBoundary } from 'react-error-boundary';
 import { Feedback } from './components/ui/Feedback';
 import { reportCrash } from './lib/crashReports/crashReports';
+import { ConfirmPayment } from './lib/payments/ConfirmPayment';
 import { missingSettings } from './lib/settings';
 import { AppNavigation } from './navigation/AppNavigation';
 import { AppProviders } from './providers/AppProviders';
@@ -10,7 +11,8 @@ import { useLaunch } from './providers/useLaunch';
 import { CrashScreen } from './screens/CrashScreen';
 import { MissingSettingsScreen } from './screens/MissingSettingsScreen';
 
-export default function App() {
+/** `confirm` lets a buyer pay (see lib/payments). `children` are whatever that needs drawn over the app. */
+export default function App({ confirm, children }) {
   if (!useLaunch()) return null;
   return (
     <AppProviders>
@@ -20,7 +22,10 @@ export default function App() {
       ) : (
         <ErrorBoundary FallbackComponent={CrashScreen} onError={reportCrash}>
           <BackgroundWork />
-          <AppNavigation />
+          <ConfirmPayment value={confirm}>
+            <AppNavigation />
+          </ConfirmPayment>
+          {children}
           <Feedback />
         </ErrorBoundary>
       )}

@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import App from './App';
 import { startCrashReports } from './lib/crashReports/crashReports';
+import { confirmInBrowser } from './lib/payments/confirmInBrowser';
 
 startCrashReports();
-registerRootComponent(App);
+registerRootComponent(() => <App confirm={confirmInBrowser} />);

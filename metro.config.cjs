@@ -12,4 +12,13 @@ config.cacheVersion = JSON.stringify(
 config.resolver.assetExts.push('wasm');
 config.resolver.blockList = [config.resolver.blockList, /[\\/]\.local[\\/]test[\\/]/].flat();
 
+// Only the development tooling sets this address, so no release can reach the fake payment sheet.
+if (process.env.EXPO_PUBLIC_FAKES_URL) {
+  const resolve = config.resolver.resolveRequest;
+  config.resolver.resolveRequest = (context, name, platform) => {
+    const isApp = name === './App' && context.originModulePath === require.resolve('./index.js');
+    return resolve(context, isApp ? './dev/app/DevApp' : name, platform);
+  };
+}
+
 module.exports = config;

@@ -7,7 +7,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Easing, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Fade } from '../components/ui/Fade';
-import { useBottomEdge } from '../components/ui/frame';
+import { useBottomEdge, useIsNarrow } from '../components/ui/frame';
 import { Icon } from '../components/ui/Icon';
 import { Text } from '../components/ui/Text';
 import { Touchable } from '../components/ui/Touchable';
@@ -16,7 +16,6 @@ import { useReducedMotion } from '../lib/theme/useReducedMotion';
 
 const ICONS = { Browse: House, Search, Tickets: Ticket, Favourites: Heart, Profile: UserRound };
 const MAX_WIDTH = 460;
-const NARROW_PHONE = 360;
 const RIM = 5;
 
 function Capsule({ index, width }) {
@@ -39,7 +38,7 @@ function Capsule({ index, width }) {
 export function PillTabBar({ state, navigation }) {
   const { t } = useTranslation();
   const window = useWindowDimensions();
-  const margin = window.width < NARROW_PHONE ? space.xs : space.page;
+  const margin = useIsNarrow() ? space.xs : space.page;
   const width = Math.min(MAX_WIDTH, window.width - 2 * margin);
 
   function open(route, current) {

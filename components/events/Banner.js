@@ -3,9 +3,9 @@ import { space } from '../../lib/theme/tokens';
 import { Fade } from '../ui/Fade';
 import { EventCover } from './EventCover';
 
-/** A cover that melts into the page. What follows it overlaps its foot. */
-export const Banner = ({ event, style }) => (
-  <View style={[styles.banner, style]}>
+/** A cover that melts into the page. What follows it overlaps its foot. With `bleed` it crosses the page's margins. */
+export const Banner = ({ event, bleed }) => (
+  <View style={[styles.banner, bleed && styles.bleed]}>
     <EventCover full event={event} style={styles.cover} />
     <Fade height="42%" />
   </View>
@@ -13,5 +13,6 @@ export const Banner = ({ event, style }) => (
 
 const styles = StyleSheet.create({
   banner: { marginBottom: -space.xxl },
+  bleed: { marginHorizontal: -space.page, marginTop: -space.xs },
   cover: { width: '100%', aspectRatio: 1.4, maxHeight: 360 },
 });

@@ -5,15 +5,14 @@ import { useOpenEvent } from '../../lib/events/useOpenEvent';
 import { useFormat } from '../../lib/format/useFormat';
 import { space } from '../../lib/theme/tokens';
 import { Card } from '../ui/Card';
-import { Column, Row } from '../ui/Layout';
+import { Column } from '../ui/Layout';
 import { Text } from '../ui/Text';
+import { CardFoot } from './CardFoot';
 import { EventCover } from './EventCover';
-import { EventTags } from './EventTags';
 import { HeartButton } from './HeartButton';
-import { Price } from './Price';
 
 /** The compact card of every list. An event that is over or called off is greyed. */
-export const EventRow = memo(function EventRow({ event }) {
+export const EventRow = memo(function EventRow({ event, undoable }) {
   const format = useFormat();
   const openEvent = useOpenEvent();
   const greyed = statusOf(event) !== 'published';
@@ -28,18 +27,10 @@ export const EventRow = memo(function EventRow({ event }) {
           <Text variant="strong" tone={greyed ? 'secondary' : 'text'} numberOfLines={2} style={styles.title}>
             {event.title}
           </Text>
-          <Row style={styles.foot}>
-            <Row fill wrap style={styles.facts}>
-              <Text variant="label" tone="secondary" shrink>
-                {format.place(event)}
-              </Text>
-              <EventTags event={event} />
-            </Row>
-            {!greyed && <Price cents={event.priceCents} />}
-          </Row>
+          <CardFoot event={event} />
         </Column>
       </Card>
-      <HeartButton event={event} kind="plain" style={styles.heart} />
+      <HeartButton event={event} kind="plain" undoable={undoable} style={styles.heart} />
     </View>
   );
 });
@@ -50,8 +41,6 @@ const styles = StyleSheet.create({
   words: { alignSelf: 'stretch', justifyContent: 'space-around', gap: 2 },
   besideHeart: { marginRight: 28 },
   title: { lineHeight: 20, marginRight: space.xl },
-  foot: { alignItems: 'flex-end' },
-  facts: { minHeight: 22, columnGap: 6, rowGap: 2 },
   greyed: { opacity: 0.35 },
   heart: { position: 'absolute', top: 0, right: 0 },
 });

@@ -18,11 +18,11 @@ export function FieldMessage({ error, hint }) {
 }
 
 /** A label above a control, with a `note` such as a counter beside it, and its error or hint below. */
-export function Field({ label, note, hint, error, style, children }) {
+export function Field({ label, labelVariant = 'labelStrong', note, hint, error, style, children }) {
   return (
     <Column style={[styles.field, style]}>
       <Row spread>
-        <Text variant="labelStrong" shrink>
+        <Text variant={labelVariant} shrink>
           {label}
         </Text>
         {Boolean(note) && (

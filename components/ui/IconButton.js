@@ -5,7 +5,7 @@ import { Icon } from './Icon';
 import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
 
-/** A round button. `kind` is `card`, `smoked` (over a picture), `outlined`, `filled` or `plain`. */
+/** A round button. `kind` is `card`, `smoked` (over a picture), `outlined`, `filled` or `plain`; `field` is square, to sit beside one. */
 export function IconButton({ icon, label, kind = 'card', tone, filled, count, busy, disabled, style, ...props }) {
   const ink = tone ?? (kind === 'filled' ? 'page' : 'text');
   return (
@@ -29,6 +29,14 @@ const styles = StyleSheet.create({
   card: { backgroundColor: color.card, borderWidth: 1, borderColor: color.hairline },
   smoked: { backgroundColor: color.smoke },
   outlined: { borderWidth: 1, borderColor: color.outline },
+  field: {
+    width: size.control,
+    height: size.control,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: color.outline,
+    backgroundColor: color.card,
+  },
   filled: { backgroundColor: color.lantern },
   disabled: { opacity: 0.45 },
   count: { position: 'absolute', top: -4, right: -4 },

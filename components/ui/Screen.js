@@ -33,10 +33,21 @@ function Scroller({ gutter, onRefresh, overFooter, scrollRef, children }) {
 /**
  * The frame of every screen: safe areas, keyboard, offline notice, Header (which takes the other props) and `footer`.
  * - `header={false}` leaves the top to the screen; with `bleed`, it also draws under the status bar.
+ * - `overlay` stays in place while the rest scrolls under it.
  * - `scroll={false}` is for a List, or for a screen that scrolls in its own way.
  * - `width` is how wide it grows in a browser (see `useGutter`).
  */
-export function Screen({ header = true, bleed, scroll = true, scrollRef, width, footer, children, ...heading }) {
+export function Screen({
+  header = true,
+  bleed,
+  scroll = true,
+  scrollRef,
+  width,
+  overlay,
+  footer,
+  children,
+  ...heading
+}) {
   const { top } = useSafeAreaInsets();
   const gutter = useGutter(width);
   usePageTitle(heading.title);
@@ -45,6 +56,7 @@ export function Screen({ header = true, bleed, scroll = true, scrollRef, width, 
       <OfflineNotice topInset={bleed ? top : 0} />
       {header && <Header gutter={gutter} {...heading} />}
       <View style={styles.body}>
+        {overlay}
         {scroll ? (
           <Scroller gutter={gutter} onRefresh={heading.onRefresh} overFooter={Boolean(footer)} scrollRef={scrollRef}>
             {children}

@@ -1,13 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { color, radius, size, space } from '../../lib/theme/tokens';
+import { useIsNarrow } from './frame';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const RIM = 3;
 
-/** A pill that switches between views. `options` are `{ value, label, icon? }`. */
-export function Segments({ label, options, value, onChange, style }) {
+/** A pill that switches between views. `options` are `{ value, label, icon? }`; a `compact` one keeps only icons on a narrow phone. */
+export function Segments({ label, options, value, compact, onChange, style }) {
+  const wordless = useIsNarrow() && compact;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.pill, style]}>
       {options.map((option) => {
@@ -17,15 +19,18 @@ export function Segments({ label, options, value, onChange, style }) {
           <Touchable
             key={option.value}
             role="radio"
+            label={option.label}
             aria-checked={chosen}
             hitSlop={{ top: space.xs, bottom: space.xs }}
             style={[styles.segment, chosen && styles.chosen]}
             onPress={() => onChange(option.value)}
           >
             {option.icon && <Icon icon={option.icon} size={15} tone={tone} />}
-            <Text variant="labelStrong" tone={tone} centred shrink>
-              {option.label}
-            </Text>
+            {!wordless && (
+              <Text variant="labelStrong" tone={tone} centred shrink>
+                {option.label}
+              </Text>
+            )}
           </Touchable>
         );
       })}
@@ -45,6 +50,7 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: size.touch,
     minHeight: size.chip,
     paddingHorizontal: 10,
     borderRadius: radius.round,

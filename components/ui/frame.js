@@ -10,6 +10,10 @@ export function useGutter(width = 'column') {
   return width === 'full' ? space.page : Math.max(space.page, (window.width - size[width]) / 2);
 }
 
+export const useContentWidth = (width) => useWindowDimensions().width - 2 * useGutter(width);
+
+export const useIsNarrow = () => useWindowDimensions().width < 360;
+
 /** The room under whatever floats or is pinned at the bottom of the screen. */
 export const useBottomEdge = () => Math.max(useSafeAreaInsets().bottom, space.m);
 

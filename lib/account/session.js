@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { wipeAccountStorage } from '../cache/accountStorage';
+import { adoptVisitorStorage, wipeAccountStorage } from '../cache/accountStorage';
 import { persistCache } from '../cache/persistence';
 import { queryClient } from '../cache/queryClient';
 import { releasePhone } from '../notifications/registration';
@@ -28,6 +28,7 @@ export async function switchUser(user) {
 
   // A visitor's cache holds nothing personal, so it stays on screen while it is refreshed.
   if (previousId) queryClient.clear();
+  else await adoptVisitorStorage(user.id);
   await record(user ? signedIn(user) : signedOut());
   if (previousId) await wipeAccountStorage();
   await persistCache();

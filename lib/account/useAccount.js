@@ -50,8 +50,11 @@ export const currentAccount = () => queryClient.getQueryData(accountKey());
 export const refreshAccount = () => queryClient.invalidateQueries({ queryKey: accountKey() });
 
 /** Merges `change(account)` into the cached account, for what the app already knows to be true. */
-export const patchAccount = (change) =>
+export function patchAccount(change) {
   queryClient.setQueryData(accountKey(), (account) => account && { ...account, ...change(account) });
+  // A reply that is on its way was written before this change.
+  if (queryClient.isFetching({ queryKey: accountKey() })) refreshAccount();
+}
 
 export const showProfile = (profile) => patchAccount(() => ({ profile }));
 

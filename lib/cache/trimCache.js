@@ -16,12 +16,15 @@ const asSuccess = (query) => ({
   state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
 });
 
+// Without the account, no member's screen would open offline.
+const worth = ({ queryKey, state }) => (queryKey[0] === 'account' ? Number.MAX_SAFE_INTEGER : state.dataUpdatedAt);
+
 /** The most recently fetched queries that fit on the phone. */
 export function trimCache(queries) {
   let room = CACHE_CHARACTERS;
   return queries
     .map((query) => asSuccess(firstPagesOf(query)))
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .sort((first, second) => worth(second) - worth(first))
     .filter((query) => {
       const { length } = JSON.stringify(query);
       if (length > room) return false;

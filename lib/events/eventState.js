@@ -8,3 +8,13 @@ export const hasStarted = (event, now = Date.now()) => Date.parse(event.startAt)
 
 /** A dinner for eight with every seat free is not "nearly full". */
 export const hasFewSeats = ({ seatsLeft, capacity }) => seatsLeft > 0 && seatsLeft <= Math.min(FEW_SEATS, capacity / 3);
+
+export const isOn = (event) => statusOf(event) === 'published';
+
+const startOf = ({ event }) => (event ? Date.parse(event.startAt) : 0);
+
+/** Orders things that have an `event`: those ahead, soonest first, then the others, latest first. */
+export function upcomingThenPast(items, isAhead) {
+  const byDate = [...items].sort((first, second) => startOf(first) - startOf(second));
+  return [...byDate.filter(isAhead), ...byDate.filter((item) => !isAhead(item)).reverse()];
+}

@@ -1,6 +1,5 @@
 /** Holds the one thing that a host component shows. Redux would not do: these carry callbacks. */
-export function createSlot() {
-  let content = null;
+export function createSlot(content = null) {
   const listeners = new Set();
   return {
     read: () => content,

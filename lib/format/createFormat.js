@@ -18,6 +18,7 @@ const DAWN = '06:00';
 const HALF_A_YEAR = 182 * DAY;
 
 const joined = (...parts) => parts.filter(Boolean).join(' · ');
+const cappedCount = (count) => (count > COUNT_CAP ? `${COUNT_CAP}+` : String(count));
 
 /** How money, dates and distances read in one language. An event's times are those of its own town. */
 export function createFormat(t, language) {
@@ -54,7 +55,8 @@ export function createFormat(t, language) {
     money: (cents) => formatMoney(cents, language),
     price: (cents) => (cents === 0 ? t('common.free') : formatMoney(cents, language)),
     number: (value) => decimal.format(value),
-    cappedCount: (count) => (count > COUNT_CAP ? `${COUNT_CAP}+` : String(count)),
+    cappedCount,
+    eventCount: (count) => t('discovery.events', { count, shown: cappedCount(count) }),
     themeName: (theme) => (language === 'fr' ? theme.name : theme.nameEn),
     day: (wall, style) => formatDay(wall, language, style),
     distance,

@@ -15,9 +15,27 @@ import { ticketRoutes } from './tickets';
 // - `options` for the stack.
 
 /** The first tab is a stack, so that a theme keeps the tab bar. */
-export const BROWSE_ROUTES = [{ name: 'Home', path: '', component: HomeScreen }];
+export const BROWSE_ROUTES = [
+  { name: 'Home', path: '', component: HomeScreen },
+  { name: 'Theme', path: 'themes/:slug', preload: true, load: () => import('../../screens/discovery/ThemeScreen') },
+];
 
 export const TAB_ROUTES = [
+  { name: 'Search', path: 'search', preload: true, load: () => import('../../screens/discovery/SearchScreen') },
+  {
+    name: 'Tickets',
+    path: 'tickets',
+    access: 'member',
+    preload: true,
+    load: () => import('../../screens/tickets/MyTicketsScreen'),
+  },
+  {
+    name: 'Favourites',
+    path: 'favourites',
+    access: 'member',
+    preload: true,
+    load: () => import('../../screens/discovery/FavouritesScreen'),
+  },
   { name: 'Profile', path: 'profile', preload: true, load: () => import('../../screens/account/ProfileScreen') },
 ];
 

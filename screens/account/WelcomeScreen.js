@@ -5,6 +5,7 @@ import { EmailStep } from '../../components/account/EmailStep';
 import { ProfileStep } from '../../components/account/ProfileStep';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
+import { arriveAsMember } from '../../lib/account/arriveAsMember';
 import { passWelcome } from '../../lib/account/session';
 import { useProfileQuery, useUser } from '../../lib/account/useAccount';
 import { takeInterruptedAction } from '../../lib/account/useAsMember';
@@ -22,9 +23,11 @@ export default function WelcomeScreen({ navigation }) {
     else navigation.replace('Tabs');
   }
 
-  const finish = useEffectEvent(() => {
+  const finish = useEffectEvent(async () => {
+    const interrupted = takeInterruptedAction();
     leave();
-    takeInterruptedAction()?.();
+    await arriveAsMember();
+    interrupted?.();
   });
 
   const isMember = Boolean(profile.data);

@@ -76,6 +76,12 @@ language sql stable as $$
   select case when event.status = 'published' and event.end_at <= now() then 'ended' else event.status end
 $$;
 
+create function private.seats_held_by(viewer uuid, event uuid) returns int
+language sql stable as $$
+  select coalesce(sum(quantity), 0)::int from public.orders
+  where event_id = event and user_id = viewer and status = 'pending' and created_at > now() - private.hold_duration()
+$$;
+
 -- Why this person cannot book this event now, or null if they can. Verification comes last,
 -- so that nobody is sent to show their ID for an event that would refuse them anyway.
 create function private.booking_refusal(event public.events, viewer uuid) returns text
@@ -83,7 +89,6 @@ language plpgsql stable as $$
 declare
   guest public.profiles;
   status public.event_status := private.current_status(event);
-  own_hold int;
 begin
   if status <> 'published' then return 'event_' || status; end if;
   if event.organiser_id = viewer then return 'own_event'; end if;
@@ -93,10 +98,7 @@ begin
     return 'sales_paused';
   end if;
 
-  select held.quantity into own_hold from public.orders held
-  where held.event_id = event.id and held.user_id = viewer and held.status = 'pending'
-    and held.created_at > now() - private.hold_duration();
-  if own_hold is null and private.seats_left(event) = 0 then return 'sold_out'; end if;
+  if private.seats_left(event) = 0 and private.seats_held_by(viewer, event.id) = 0 then return 'sold_out'; end if;
   if viewer is null then return null; end if;
 
   select * into guest from public.profiles where id = viewer;

@@ -54,6 +54,7 @@ begin
         'name', venue_name, 'address', address, 'lat', lat, 'lng', lng, 'approximate', point_is_approximate)
       from public.event_addresses where event_id = event.id and private.can_read_address(event, viewer)),
     'holdsTicket', private.holds_ticket(event.id, viewer),
+    'heldSeats', private.seats_held_by(viewer, event.id),
     'bookingRefusal', private.booking_refusal(event, viewer));
 end $$;
 

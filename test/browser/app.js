@@ -13,6 +13,13 @@ function seedStorage(items) {
   }
 }
 
+const CACHE_SAVED_WITHIN_MS = 1500;
+
+function expireSession() {
+  const session = JSON.parse(localStorage.getItem('lampion.session'));
+  if (session) localStorage.setItem('lampion.session', JSON.stringify({ ...session, expires_at: 1 }));
+}
+
 /** One person's phone. `complaints` collects its console's errors and warnings, and any request that left this machine. */
 export async function driveApp(page) {
   const complaints = [];
@@ -30,6 +37,9 @@ export async function driveApp(page) {
     },
   );
 
+  /** Cuts Supabase off but still serves the app's own files, which a phone would have installed. */
+  const goOffline = () => context.route(isBackend, (route) => route.abort('internetdisconnected'));
+
   return {
     page,
     complaints,
@@ -42,9 +52,16 @@ export async function driveApp(page) {
       await page.goto(path);
     },
 
-    /** Cuts Supabase off but still serves the app's own files, which a phone would have installed. */
-    goOffline: () => context.route(isBackend, (route) => route.abort('internetdisconnected')),
+    goOffline,
     goOnline: () => context.unroute(isBackend),
+
+    /** A cold start with no network and an expired token. */
+    async restartOffline() {
+      await page.waitForTimeout(CACHE_SAVED_WITHIN_MS);
+      await goOffline();
+      await page.evaluate(expireSession);
+      await page.goto('/');
+    },
 
     /** Has the server fail the calls whose address contains `name`. Returns the way to mend it. */
     async breakCall(name) {
@@ -58,6 +75,7 @@ export async function driveApp(page) {
     button: (name) => page.getByRole('button', { name, exact: true }).last(),
     field: (name) =>
       page.getByLabel(name, { exact: true }).and(page.locator('input, textarea')).filter({ visible: true }),
+    link: (name) => page.getByRole('link', { name }),
     heading: (name) => page.getByRole('heading', { name, exact: true }),
     tab: (name) => page.getByRole('tab', { name }),
     /** Covered screens stay in the page, hidden, so a text is looked for among what shows. */

@@ -32,6 +32,7 @@ export default {
   // Discovery
   location_refused: 'Lampion may not use your position. Allow it in your settings, or choose a town.',
   location_unavailable: 'Your position could not be found. Try again, or choose a town.',
+  saved_searches_limit: 'You can keep 10 searches. Forget one to save another.',
   calendar_unavailable: 'Your calendar could not be opened.',
 
   // Favourites and invitations
@@ -80,6 +81,36 @@ export default {
   must_stay_private: 'Guests booked a private event, so it stays private.',
 
   // Booking and refunds
+  organiser_not_found: 'This organiser has no public page.',
+  event_draft: 'This event is not published yet.',
+  event_cancelled: 'This event was cancelled.',
+  event_suspended: 'This event is suspended.',
+  event_ended: 'This event is over.',
+  sales_closed: 'It has started, so sales are closed.',
+  sales_paused: 'Sales are paused for now.',
+  sold_out: 'This event is sold out.',
+  not_enough_seats: 'Some of these seats have just gone. Choose fewer.',
+  free_ticket_limit: 'You can hold 10 tickets for a free event.',
+  price_changed: 'The price has just changed. Check the new total.',
+  guest_barred: 'The host has closed this event to you.',
+  age_out_of_range: 'Your age is outside this event’s range.',
+  verification_required: 'Verify your identity to book this event.',
+  rate_limited: 'Too many tries. Wait a minute, then try again.',
+  payments_closed: 'Payments are not open yet.',
+  payments_unavailable: 'The payment service is not answering. Try again in a moment.',
+  payment_declined: 'Your bank declined the payment. You were not charged.',
+  payment_abandoned: 'Payment cancelled. You were not charged.',
+  payment_timeout: 'Your bank took too long to answer. You were not charged.',
+  payment_expired: 'Your seats are no longer held. Anything charged is refunded in full.',
+  payment_unconfirmed:
+    'We have no answer yet. If you were charged, your tickets will appear in My tickets. Trying again never charges twice.',
+  payment_page_blocked: 'The payment page could not open. Allow pop-ups, then try again.',
+  order_expired: 'Seats are held for 15 minutes, and that time is up. Try again.',
+  order_not_found: 'This order could not be found.',
+  ticket_not_returnable: 'This ticket can no longer be returned.',
+  ticket_void: 'This ticket is no longer valid.',
+  refunds_closed: 'The organiser has been paid, so refunds are closed. Write to Support.',
+  wallet_unavailable: 'The pass could not be made. Try again in a moment.',
 
   // The door
   door_code_format: 'A ticket’s code has 8 letters and digits, such as K7M4-9QXD.',

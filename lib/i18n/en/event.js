@@ -48,7 +48,8 @@ export default {
     upcoming: 'Upcoming events',
     none: 'No public event for now',
     block: 'Block this organiser',
-    gone: 'This page is not available',
+    hosted_one: 'Has hosted {{count}} public event',
+    hosted_other: 'Has hosted {{count}} public events',
   },
   favourites: {
     emptyTitle: 'No favourites yet',

@@ -33,6 +33,7 @@ export default {
   location_refused:
     'Lampion n’a pas accès à votre position. Autorisez-la dans vos réglages, ou choisissez une commune.',
   location_unavailable: 'Votre position est introuvable. Réessayez, ou choisissez une commune.',
+  saved_searches_limit: 'Vous pouvez garder 10 recherches. Oubliez-en une pour enregistrer celle-ci.',
   calendar_unavailable: 'Impossible d’ouvrir votre agenda.',
 
   // Favourites and invitations
@@ -81,6 +82,36 @@ export default {
   must_stay_private: 'Vos invités ont réservé un événement privé : il doit le rester.',
 
   // Booking and refunds
+  organiser_not_found: 'Cet organisateur n’a pas de page publique.',
+  event_draft: 'Cet événement n’est pas encore publié.',
+  event_cancelled: 'Cet événement a été annulé.',
+  event_suspended: 'Cet événement est suspendu.',
+  event_ended: 'Cet événement est terminé.',
+  sales_closed: 'Il a commencé : les ventes sont closes.',
+  sales_paused: 'Les ventes sont en pause pour l’instant.',
+  sold_out: 'Cet événement est complet.',
+  not_enough_seats: 'Des places viennent de partir. Choisissez-en moins.',
+  free_ticket_limit: 'Vous pouvez avoir 10 billets au plus pour un événement gratuit.',
+  price_changed: 'Le prix vient de changer. Vérifiez le nouveau total.',
+  guest_barred: 'L’hôte ne vous permet plus de réserver cet événement.',
+  age_out_of_range: 'Votre âge est hors de la tranche demandée.',
+  verification_required: 'Faites vérifier votre identité pour réserver.',
+  rate_limited: 'Trop de tentatives. Patientez une minute, puis réessayez.',
+  payments_closed: 'Les paiements ne sont pas encore ouverts.',
+  payments_unavailable: 'Le service de paiement ne répond pas. Réessayez dans un instant.',
+  payment_declined: 'Votre banque a refusé le paiement. Rien n’a été débité.',
+  payment_abandoned: 'Paiement annulé. Rien n’a été débité.',
+  payment_timeout: 'Votre banque n’a pas répondu à temps. Rien n’a été débité.',
+  payment_expired: 'Vos places ne sont plus réservées. Tout débit vous sera remboursé.',
+  payment_unconfirmed:
+    'Pas encore de réponse. En cas de débit, vos billets arriveront dans Mes billets. Réessayer ne débite jamais deux fois.',
+  payment_page_blocked: 'La page de paiement n’a pas pu s’ouvrir. Autorisez les fenêtres surgissantes, puis réessayez.',
+  order_expired: 'Les places sont gardées 15 minutes, et ce délai est passé. Réessayez.',
+  order_not_found: 'Cette commande est introuvable.',
+  ticket_not_returnable: 'Ce billet ne peut plus être rendu.',
+  ticket_void: 'Ce billet n’est plus valable.',
+  refunds_closed: 'L’organisateur a été payé : les remboursements sont clos. Écrivez à l’assistance.',
+  wallet_unavailable: 'Impossible de créer la carte Wallet. Réessayez dans un instant.',
 
   // The door
   door_code_format: 'Le code d’un billet compte 8 lettres et chiffres, comme K7M4-9QXD.',

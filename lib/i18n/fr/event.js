@@ -48,7 +48,8 @@ export default {
     upcoming: 'Ses prochains événements',
     none: 'Aucun événement public pour l’instant',
     block: 'Bloquer cet organisateur',
-    gone: 'Cette page n’est pas disponible',
+    hosted_one: 'A déjà organisé {{count}} événement public',
+    hosted_other: 'A déjà organisé {{count}} événements publics',
   },
   favourites: {
     emptyTitle: 'Pas encore de favori',

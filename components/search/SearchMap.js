@@ -1,0 +1,98 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '../../lib/format/useFormat';
+import { explain } from '../../lib/i18n/explain';
+import { useLocate } from '../../lib/location/usePlace';
+import { areaAround, isOneSpot, widened } from '../../lib/map/areas';
+import { useSearchedArea } from '../../lib/map/useSearchedArea';
+import { loosened } from '../../lib/search/criteria';
+import { useMarkers } from '../../lib/search/useResults';
+import { changeSearch } from '../../lib/search/useSearch';
+import { space } from '../../lib/theme/tokens';
+import { MapView } from '../map/MapView';
+import { CountBubble, PricePin } from '../map/Pins';
+import { Chip } from '../ui/Chip';
+import { useBottomClearance } from '../ui/frame';
+import { IconButton } from '../ui/IconButton';
+import { Column } from '../ui/Layout';
+import { Tag } from '../ui/Tag';
+import { RaisedCards } from './RaisedCards';
+
+const AROUND_ME_KM = 5;
+
+export function SearchMap({ request }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const area = useSearchedArea(request);
+  const { data, error, isFetching, refetch } = useMarkers(request, area.searched);
+  const { locate, locating } = useLocate((position) => area.goTo(areaAround(position, AROUND_ME_KM)));
+  const [raisedId, raise] = useState(null);
+
+  const pins = (data?.events ?? []).map((event) => ({
+    id: event.id,
+    point: event,
+    label: `${event.title}, ${format.price(event.priceCents)}`,
+    view: <PricePin price={format.price(event.priceCents)} selected={event.id === raisedId} />,
+    raised: event.id === raisedId,
+    onPress: () => raise(event.id),
+  }));
+  const bubbles = (data?.clusters ?? []).map((cluster) => {
+    const id = `${cluster.lat} ${cluster.lng}`;
+    return {
+      id,
+      point: cluster,
+      label: format.eventCount(cluster.count),
+      view: <CountBubble count={format.cappedCount(cluster.count)} selected={id === raisedId} />,
+      centred: true,
+      onPress: () => (isOneSpot(cluster) ? raise(id) : area.goTo(widened(cluster))),
+    };
+  });
+  const markers = [...pins, ...bubbles];
+  const raised = markers.find(({ id }) => id === raisedId);
+
+  function searchHere() {
+    changeSearch(loosened('radius'));
+    area.searchShown();
+  }
+
+  function hint() {
+    if (area.hasMoved) return <Chip icon={RotateCw} label={t('map.searchHere')} onPress={searchHere} />;
+    if (error) return <Chip icon={RotateCw} label={explain(error)} onPress={() => refetch()} />;
+    return data && !isFetching && markers.length === 0 && <Tag smoked label={t('map.nothingHere')} />;
+  }
+
+  return (
+    <View style={styles.fill}>
+      <MapView
+        area={area.frame}
+        markers={markers}
+        style={styles.fill}
+        onMove={area.onMove}
+        onPress={() => raise(null)}
+      />
+      <Column centred style={[styles.floating, styles.top]}>
+        {hint()}
+      </Column>
+      <Column gap="s" style={[styles.floating, { bottom: useBottomClearance() - space.xs }]}>
+        <IconButton
+          icon={LocateFixed}
+          label={t('discovery.position.mine')}
+          busy={locating}
+          style={styles.locate}
+          onPress={locate}
+        />
+        {raised && <RaisedCards spot={raised.point} filters={request.filters} />}
+      </Column>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  floating: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+  top: { top: space.m, paddingHorizontal: space.page },
+  locate: { alignSelf: 'flex-end', marginRight: space.page },
+});
