@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -29,9 +30,10 @@ export function Scanner({ eventId, door, onAttendees }) {
 
   const { top } = useSafeAreaInsets();
   const sides = { paddingHorizontal: useGutter() };
-  // Offline, the screen's notice already clears the status bar.
+  // Offline, it is the screen's notice that lies under the status bar.
+  const underStatusBar = useOnline();
   const frame = {
-    paddingTop: useOnline() ? top : 0,
+    paddingTop: underStatusBar ? top : 0,
     backgroundColor: verdict && color[VERDICT_LOOKS[verdict.result].tone],
   };
 
@@ -59,6 +61,7 @@ export function Scanner({ eventId, door, onAttendees }) {
 
   return (
     <>
+      {verdict && underStatusBar && <StatusBar style="dark" />}
       {filming && <QrCamera torch={torch} onCode={typing ? null : scanner.sees} onFail={camera.fail} />}
       <View style={[styles.overlay, frame]}>
         <ScannerBar

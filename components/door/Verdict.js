@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import ScanLine from 'lucide-react-native/icons/scan-line';
@@ -36,7 +35,6 @@ export function Verdict({ verdict, event, onRetry, onScan, onType }) {
 
   return (
     <>
-      <StatusBar style="dark" />
       <Column gap="m" style={styles.sign}>
         <VerdictHalo {...look} />
         <Column role="alert">
