@@ -26,7 +26,7 @@ export default function App({ confirm, children }) {
             <AppNavigation />
           </ConfirmPayment>
           {children}
-          <Feedback />
+          <Feedback layer="app" />
         </ErrorBoundary>
       )}
     </AppProviders>

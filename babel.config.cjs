@@ -1,1 +1,7 @@
-module.exports = { presets: ['babel-preset-expo'], env: { production: { plugins: ['react-native-paper/babel'] } } };
+module.exports = {
+  presets: ['babel-preset-expo'],
+  env: {
+    production: { plugins: ['react-native-paper/babel'] },
+    test: { plugins: ['@babel/transform-dynamic-import'] },
+  },
+};

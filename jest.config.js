@@ -17,24 +17,39 @@ const SHIPPED_UNCOMPILED = [
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  roots: ['lib', 'components', 'test/native', 'supabase/functions/_shared'],
+  roots: ['lib', 'components', 'supabase/functions/_shared'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['./test/native/setup.js'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${SHIPPED_UNCOMPILED.join('|')})`],
 });
 
+/** The whole app, on the demo of a local Supabase. */
+const screensOn = (platform) => ({
+  ...phone(platform),
+  displayName: `${platform}-screens`,
+  roots: ['test/native'],
+  resolver: 'react-native-worklets/jest/resolver',
+  globalSetup: './test/native/globalSetup.js',
+  globalTeardown: './test/api/globalTeardown.js',
+  setupFilesAfterEnv: ['./test/native/setup.js', './test/native/device.js'],
+});
+
+const onNode = (name) => ({
+  displayName: name,
+  roots: [`test/${name}`],
+  transform: { '\\.js$': ['babel-jest', { configFile: false, plugins: ['@babel/transform-modules-commonjs'] }] },
+});
+
 export default {
   projects: [
-    phone('ios'),
-    phone('android'),
+    ...['ios', 'android'].flatMap((platform) => [phone(platform), screensOn(platform)]),
+    onNode('release'),
     {
-      displayName: 'api',
-      roots: ['test/api'],
+      ...onNode('api'),
       globalSetup: './test/api/globalSetup.js',
       globalTeardown: './test/api/globalTeardown.js',
       setupFilesAfterEnv: ['./test/api/setup.js'],
-      transform: { '\\.js$': ['babel-jest', { configFile: false, plugins: ['@babel/transform-modules-commonjs'] }] },
     },
   ],
 };

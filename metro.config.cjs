@@ -9,7 +9,7 @@ config.cacheVersion = JSON.stringify(
     .sort(),
 );
 
-config.resolver.assetExts.push('wasm');
+config.resolver.assetExts.push('wasm', 'woff2');
 config.resolver.blockList = [config.resolver.blockList, /[\\/]\.local[\\/]test[\\/]/].flat();
 
 // Only the development tooling sets this address, so no release can reach the fake payment sheet.

@@ -39,7 +39,7 @@ export function HomeHeader({ place, onChangePlace, onShortcut }) {
   }
 
   return (
-    <Column gap="s">
+    <Column gap="s" style={styles.header}>
       <Row spread>
         <Row gap="xs" fill>
           <Mark />
@@ -79,6 +79,7 @@ export function HomeHeader({ place, onChangePlace, onShortcut }) {
 }
 
 const styles = StyleSheet.create({
+  header: { paddingTop: space.xs },
   place: {
     flexShrink: 1,
     minHeight: size.touch,

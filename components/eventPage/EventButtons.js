@@ -28,11 +28,11 @@ function InvitedBy({ organiser }) {
 }
 
 /** What floats over an event's cover. Only its organiser hands out a private event's link. */
-export function EventButtons({ event, isOwn }) {
+export function EventButtons({ event, isOwn, solid }) {
   const { t } = useTranslation();
   const share = () => shareLink({ title: event.title, url: eventUrl(event.id) });
   return (
-    <OverlayBar>
+    <OverlayBar solid={solid} title={event.visibility === 'public' && event.title}>
       {event.visibility === 'public' ? (
         <IconButton kind="smoked" icon={Share} label={t('event.share')} onPress={share} />
       ) : (

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../lib/account/useAccount';
 import { toTab } from '../../navigation/toTab';
+import { useBannerScroll } from '../events/Banner';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorNotice, Notice } from '../ui/Notice';
@@ -41,6 +42,7 @@ export function EventPage({ query, title, gone }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const userId = useUser()?.id;
+  const { pastBanner, onScroll } = useBannerScroll();
 
   if (!hasUsableData(query) || query.data.status === 'draft') {
     const discover = { label: t('common.discover'), onPress: () => navigation.dispatch(toTab('Home')) };
@@ -61,7 +63,8 @@ export function EventPage({ query, title, gone }) {
       bleed
       header={false}
       title={page.event.title}
-      overlay={<EventButtons {...page} />}
+      overlay={<EventButtons {...page} solid={pastBanner} />}
+      onScroll={onScroll}
       footer={<BookingBar {...page} />}
       onRefresh={query.refetch}
     >

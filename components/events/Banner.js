@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../lib/theme/tokens';
 import { Fade } from '../ui/Fade';
@@ -10,6 +11,14 @@ export const Banner = ({ event, bleed }) => (
     <Fade height="42%" />
   </View>
 );
+
+const MOSTLY_GONE = 140;
+
+/** Whether the banner has left the top of the list that `onScroll` is given to. */
+export function useBannerScroll() {
+  const [pastBanner, setPastBanner] = useState(false);
+  return { pastBanner, onScroll: ({ nativeEvent }) => setPastBanner(nativeEvent.contentOffset.y > MOSTLY_GONE) };
+}
 
 const styles = StyleSheet.create({
   banner: { marginBottom: -space.xxl },

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { statusOf } from '../../lib/events/eventState';
+import { isOn } from '../../lib/events/eventState';
 import { useOpenEvent } from '../../lib/events/useOpenEvent';
 import { useFormat } from '../../lib/format/useFormat';
 import { space } from '../../lib/theme/tokens';
@@ -9,13 +9,14 @@ import { Column } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { CardFoot } from './CardFoot';
 import { EventCover } from './EventCover';
+import { EventTags } from './EventTags';
 import { HeartButton } from './HeartButton';
 
 /** The compact card of every list. An event that is over or called off is greyed. */
 export const EventRow = memo(function EventRow({ event, undoable }) {
   const format = useFormat();
   const openEvent = useOpenEvent();
-  const greyed = statusOf(event) !== 'published';
+  const greyed = !isOn(event);
   return (
     <View style={styles.grow}>
       <Card role="link" padding="s" style={[styles.grow, styles.card]} onPress={() => openEvent(event)}>
@@ -27,7 +28,9 @@ export const EventRow = memo(function EventRow({ event, undoable }) {
           <Text variant="strong" tone={greyed ? 'secondary' : 'text'} numberOfLines={2} style={styles.title}>
             {event.title}
           </Text>
-          <CardFoot event={event} />
+          <CardFoot event={event}>
+            <EventTags event={event} />
+          </CardFoot>
         </Column>
       </Card>
       <HeartButton event={event} kind="plain" undoable={undoable} style={styles.heart} />

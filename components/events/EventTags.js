@@ -25,7 +25,9 @@ function AvailabilityTag({ event }) {
   return (
     <>
       {hasFewSeats(event) && <Tag tone="waiting" label={t('cards.fewSeats', { count: event.seatsLeft })} />}
-      {event.verifiedOnly && <Tag tone="good" icon={ShieldCheck} label={t('cards.verifiedGuests')} />}
+      {event.verifiedOnly && (
+        <Tag tone="good" icon={ShieldCheck} label={t('cards.verifiedGuests')} wordless={hasFewSeats(event)} />
+      )}
     </>
   );
 }

@@ -58,7 +58,7 @@ export default function MapCanvas({ area, markers, still, onMove, onPress }) {
   return (
     <>
       <div ref={mount} role="group" aria-label={t('map.label')} style={FILL} />
-      {shown && !settings.mapTilesUrl && <TownNames map={map} area={shown} />}
+      {shown && !settings.mapTilesUrl && <TownNames map={map} area={shown} markers={markers} />}
       {shown && markers.map((marker) => <LeafletMarker key={marker.id} map={map} {...marker} />)}
     </>
   );

@@ -1,19 +1,27 @@
-import { useEffect, useId, useSyncExternalStore } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
+import { questionSlot } from '../../lib/feedback/askToConfirm';
 import { createSlot } from '../../lib/feedback/slot';
 import { Question } from './Question';
 import { ToastBar } from './ToastBar';
 
-const hosts = createSlot();
+const layers = createSlot([]);
+
+const useIsFrontmost = (layer) => useSyncExternalStore(layers.subscribe, () => layers.read().at(-1) === layer);
+
+/** Whether a sheet or a question stands over the Feedback of this `layer`. */
+export function useIsCovered(layer) {
+  const asking = useSyncExternalStore(questionSlot.subscribe, questionSlot.read) !== null;
+  return !useIsFrontmost(layer) || asking;
+}
 
 /** Shows toasts and questions. The app and each open Sheet have one, and only the frontmost draws. */
-export function Feedback() {
-  const id = useId();
+export function Feedback({ layer }) {
   useEffect(() => {
-    hosts.fill([...(hosts.read() ?? []), id]);
-    return () => hosts.fill(hosts.read().filter((other) => other !== id));
-  }, [id]);
+    layers.fill([...layers.read(), layer]);
+    return () => layers.fill(layers.read().filter((other) => other !== layer));
+  }, [layer]);
 
-  if (useSyncExternalStore(hosts.subscribe, hosts.read)?.at(-1) !== id) return null;
+  if (!useIsFrontmost(layer)) return null;
   return (
     <>
       <ToastBar />

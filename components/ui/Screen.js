@@ -14,12 +14,13 @@ function usePageTitle(title) {
   useEffect(() => navigation?.setOptions({ title }), [navigation, title]);
 }
 
-function Scroller({ gutter, onRefresh, overFooter, scrollRef, children }) {
+function Scroller({ gutter, onRefresh, overFooter, children, ...scrolling }) {
   const clearance = useBottomClearance();
   const padding = { paddingHorizontal: gutter, paddingBottom: overFooter ? space.xxl : clearance };
   return (
     <ScrollView
-      ref={scrollRef}
+      {...scrolling}
+      scrollEventThrottle={32}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefresh(onRefresh).refreshControl}
@@ -42,6 +43,7 @@ export function Screen({
   bleed,
   scroll = true,
   scrollRef,
+  onScroll,
   width,
   overlay,
   footer,
@@ -58,7 +60,13 @@ export function Screen({
       <View style={styles.body}>
         {overlay}
         {scroll ? (
-          <Scroller gutter={gutter} onRefresh={heading.onRefresh} overFooter={Boolean(footer)} scrollRef={scrollRef}>
+          <Scroller
+            gutter={gutter}
+            onRefresh={heading.onRefresh}
+            overFooter={Boolean(footer)}
+            ref={scrollRef}
+            onScroll={onScroll}
+          >
             {children}
           </Scroller>
         ) : (

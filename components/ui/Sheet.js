@@ -1,10 +1,10 @@
 import X from 'lucide-react-native/icons/x';
-import { lazy, Suspense } from 'react';
+import { lazy, Suspense, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { color, duration, space } from '../../lib/theme/tokens';
-import { Feedback } from './Feedback';
+import { Feedback, useIsCovered } from './Feedback';
 import { useBottomEdge } from './frame';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
@@ -23,10 +23,19 @@ export function Sheet({ visible, onClose, title, action, top, footer, tall, chil
   const { t } = useTranslation();
   const bottomEdge = useBottomEdge();
   const [slidingAway] = useDebounce(visible, duration.normal);
+  const layer = useId();
+  const covered = useIsCovered(layer);
   if (!visible && !slidingAway) return null;
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      aria-hidden={covered}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.window}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <Suspense>
@@ -50,7 +59,7 @@ export function Sheet({ visible, onClose, title, action, top, footer, tall, chil
           </SheetPanel>
         </Suspense>
       </KeyboardAvoidingView>
-      <Feedback />
+      <Feedback layer={layer} />
     </Modal>
   );
 }

@@ -3,14 +3,19 @@ import { color, radius, space, tint } from '../../lib/theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-/** A status in a word or two. `smoked` puts it on a dark plate, to stay legible over a picture. */
-export function Tag({ label, icon, tone = 'secondary', smoked, style }) {
+/** A status in a word or two. `smoked` puts it on a dark plate, to stay legible over a picture; `wordless` leaves its icon. */
+export function Tag({ label, icon, tone = 'secondary', smoked, wordless, style }) {
   return (
-    <View style={[styles.tag, smoked ? styles.smoked : { backgroundColor: tint[tone] }, style]}>
-      {icon && <Icon icon={icon} size={smoked ? 14 : 12} tone={tone} />}
-      <Text variant={smoked ? 'labelStrong' : 'small'} tone={smoked ? 'text' : tone} shrink>
-        {label}
-      </Text>
+    <View
+      {...(wordless && { accessible: true, role: 'img', 'aria-label': label })}
+      style={[styles.tag, smoked ? styles.smoked : { backgroundColor: tint[tone] }, style]}
+    >
+      {icon && <Icon icon={icon} size={smoked || wordless ? 14 : 12} tone={tone} />}
+      {!wordless && (
+        <Text variant={smoked ? 'labelStrong' : 'small'} tone={smoked ? 'text' : tone} shrink>
+          {label}
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,30 +1,55 @@
-import { useSyncExternalStore } from 'react';
-import { StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
+import { useEffect, useSyncExternalStore } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { toastSlot } from '../../lib/feedback/toast';
-import { color, radius, size, space, type } from '../../lib/theme/tokens';
+import { color, radius, size, space } from '../../lib/theme/tokens';
+import { Button } from './Button';
+import { useBottomEdge, useGutter } from './frame';
+import { Row } from './Layout';
 import { Text } from './Text';
+
+const TIME_TO_READ_MS = 4500;
+const TIME_TO_ACT_MS = 8000;
+
+const dismiss = () => toastSlot.fill(null);
 
 export function ToastBar() {
   const toast = useSyncExternalStore(toastSlot.subscribe, toastSlot.read);
+  const gutter = useGutter();
+  const place = { left: gutter, right: gutter, bottom: useBottomEdge() + size.tabBar + space.m };
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(dismiss, toast.action ? TIME_TO_ACT_MS : TIME_TO_READ_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
   if (!toast) return null;
+
+  function act() {
+    dismiss();
+    toast.action.onPress();
+  }
+
   return (
-    <Snackbar
-      key={toast.id}
-      visible
-      elevation={0}
-      duration={toast.action ? Snackbar.DURATION_MEDIUM : Snackbar.DURATION_SHORT}
-      action={toast.action && { labelStyle: type.strong, ...toast.action }}
-      wrapperStyle={styles.place}
-      style={styles.bar}
-      onDismiss={() => toastSlot.read() === toast && toastSlot.fill(null)}
-    >
-      <Text>{toast.message}</Text>
-    </Snackbar>
+    <Row role="status" style={[styles.bar, !toast.action && styles.passive, place]}>
+      <Text fill style={styles.message}>
+        {toast.message}
+      </Text>
+      {toast.action && <Button kind="plain" tone="lantern" label={toast.action.label} onPress={act} />}
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  place: { bottom: size.tabBar + space.l, maxWidth: 480, alignSelf: 'center' },
-  bar: { marginHorizontal: space.page, borderRadius: radius.control, borderWidth: 1, borderColor: color.outline },
+  bar: {
+    position: 'absolute',
+    paddingLeft: space.l,
+    paddingRight: space.s,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: color.outline,
+    backgroundColor: color.nested,
+  },
+  passive: { pointerEvents: 'none' },
+  message: { paddingVertical: space.m },
 });

@@ -3,9 +3,7 @@ import { createSlot } from './slot';
 
 export const toastSlot = createSlot();
 
-let shown = 0;
-
 /** A passing message, with an optional `{ label, onPress }` such as Undo. */
-export const toast = (message, action) => toastSlot.fill({ id: ++shown, message, action });
+export const toast = (message, action) => toastSlot.fill({ message, action });
 
 export const toastError = (error) => toast(explain(error));

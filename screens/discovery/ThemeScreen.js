@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PlaceSheet } from '../../components/discovery/PlaceSheet';
 import { ThemeHeader } from '../../components/discovery/ThemeHeader';
+import { useBannerScroll } from '../../components/events/Banner';
 import { EventList } from '../../components/events/EventList';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { OverlayBar } from '../../components/ui/OverlayBar';
@@ -26,6 +27,8 @@ function ThemeEvents({ theme, onLeave }) {
   const place = useMyPlace();
   const [wantsNear, setWantsNear] = useState(false);
   const [pickingPlace, setPickingPlace] = useState(false);
+  const { pastBanner, onScroll } = useBannerScroll();
+  const name = format.themeName(theme);
   const near = wantsNear && Boolean(place);
   const search = { ...BLANK_SEARCH, themeId: theme.id, ...(near && { place, radiusKm: NEAR_KM }) };
   const results = useResults(useRequest(search), { refetchOnMount: 'always' });
@@ -39,9 +42,16 @@ function ThemeEvents({ theme, onLeave }) {
     ? { label: t('discovery.theme.seeAllFrance'), onPress: () => setWantsNear(false) }
     : { label: t('discovery.theme.seeOthers'), onPress: onLeave };
   return (
-    <Screen bleed header={false} scroll={false} title={format.themeName(theme)} overlay={<OverlayBar width="grid" />}>
+    <Screen
+      bleed
+      header={false}
+      scroll={false}
+      title={name}
+      overlay={<OverlayBar width="grid" solid={pastBanner} title={name} />}
+    >
       <EventList
         query={results}
+        onScroll={onScroll}
         headingOf={(event) => (hasStarted(event) ? t('cards.started') : format.dayHeading(event.localStart))}
         header={
           <ThemeHeader

@@ -5,8 +5,6 @@ const isBackend = ({ origin }) => origin === backend.url;
 
 // Chromium logs every refusal and lost request; the tests cause those on purpose.
 const isNetworkNoise = (text) => /^Failed to load resource|Failed to fetch/.test(text);
-// Paper's Snackbar always asks for the phone's animation driver, and a browser says that it does without.
-const isDriverNotice = (text) => text.startsWith('Animated: `useNativeDriver` is not supported');
 
 function seedStorage(items) {
   if (!location.protocol.startsWith('http') || localStorage.getItem('test.seeded')) return;
@@ -28,9 +26,8 @@ export async function driveApp(page) {
   const context = page.context();
   page.on('pageerror', (error) => complaints.push(error.stack));
   page.on('console', (message) => {
-    const text = message.text();
-    if (isNetworkNoise(text) || isDriverNotice(text)) return;
-    if (['error', 'warning'].includes(message.type())) complaints.push(text);
+    if (['error', 'warning'].includes(message.type()) && !isNetworkNoise(message.text()))
+      complaints.push(message.text());
   });
   await context.route(
     (url) => url.protocol.startsWith('http') && !isLoopback(url),

@@ -54,7 +54,7 @@ test('search', async ({ app, page, shoot }) => {
   await page.getByRole('checkbox', { name: 'Dates' }).click();
   await expect(app.button('28')).toBeAttached();
   await shoot('search-calendar');
-  await page.goto('/search?q=yoga&when=tonight&near=Lyon&at=45.758_4.835_69&km=10');
+  await page.goto('/search?q=jazz&when=tonight&near=Lyon&at=45.758_4.835_69&km=10');
   await expect(app.text('Toutes les dates')).toBeVisible();
   await shoot('search-none');
 

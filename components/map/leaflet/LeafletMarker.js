@@ -3,7 +3,14 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { createPortal } from 'react-dom';
 
 const place = (centred) => ({ width: 'max-content', transform: `translate(-50%, ${centred ? -50 : -100}%)` });
-const BARE_BUTTON = { display: 'block', padding: 0, border: 0, background: 'none', pointerEvents: 'auto' };
+const BARE_BUTTON = {
+  display: 'block',
+  padding: 0,
+  border: 0,
+  borderRadius: 16,
+  background: 'none',
+  pointerEvents: 'auto',
+};
 
 /** Draws a React `view` at a point of a Leaflet map. */
 export function LeafletMarker({ map, point: { lat, lng }, view, label, centred, raised, pane, onPress, onDrag }) {

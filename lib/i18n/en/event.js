@@ -17,7 +17,7 @@ export default {
   ageRange: 'Ages {{ageMin}} to {{ageMax}}',
   verifiedOnly: {
     title: 'Verified guests only',
-    none: 'Our team checks your ID once, before you book',
+    none: 'Your ID is checked once, beforehand',
     pending: 'Your identity is being reviewed',
     verified: 'Your identity is already verified',
   },

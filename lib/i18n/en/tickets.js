@@ -1,7 +1,7 @@
 export default {
   mine: 'My tickets',
   upcoming: 'Upcoming',
-  past: 'Past',
+  past: 'Past or cancelled',
   count_one: '{{count}} ticket',
   count_other: '{{count}} tickets',
   awaitingPayment: 'Not paid yet',

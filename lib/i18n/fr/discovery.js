@@ -67,7 +67,7 @@ export default {
     when: 'Quand',
     tonight: 'Ce soir',
     weekend: 'Ce week-end',
-    week: '7 prochains jours',
+    week: 'Sous 7 jours',
     dates: 'Dates',
     from: 'Du',
     to: 'Au',
@@ -86,7 +86,7 @@ export default {
     theme: 'Thème',
     bookable: 'Ce que je peux réserver',
     bookableShort: 'Réservable',
-    bookableDetail: 'En vente, avec des places, et ouvert à votre âge',
+    bookableDetail: 'Des places en vente, pour votre âge',
     quoted: '« {{text}} »',
   },
   none: {

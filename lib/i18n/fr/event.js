@@ -17,7 +17,7 @@ export default {
   ageRange: 'De {{ageMin}} à {{ageMax}} ans',
   verifiedOnly: {
     title: 'Invités vérifiés uniquement',
-    none: 'Notre équipe vérifie votre identité une fois pour toutes',
+    none: 'Votre identité sera vérifiée d’abord',
     pending: 'Votre identité est en cours de vérification',
     verified: 'Votre identité est déjà vérifiée',
   },

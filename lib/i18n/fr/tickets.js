@@ -1,7 +1,7 @@
 export default {
   mine: 'Mes billets',
   upcoming: 'À venir',
-  past: 'Passés',
+  past: 'Passés ou annulés',
   count_one: '{{count}} billet',
   count_other: '{{count}} billets',
   awaitingPayment: 'À régler',

@@ -118,6 +118,8 @@ export const RPCS = {
   'event_detail (draft)': [['organiser', 'staff'], (s) => ({ event_id: s.draft.id })],
   set_favourite: [[...INSIDERS, 'invited'], (s) => ({ ...event_id(s), saved: true })],
   my_favourites: [MEMBERS],
+  my_tickets: [MEMBERS],
+  organiser_page: [EVERYONE, (s) => ({ organiser_id: s.publicEvent.organiser_id })],
 
   complete_profile: [ACCOUNTS, () => ({ display_name: 'Léa', birth_date: '1990-01-01', town_code: '69123' })],
   update_profile: [MEMBERS, () => ({ changes: { name: 'Léa', townCode: '2A004', mutedTopics: ['hosting'] } })],
