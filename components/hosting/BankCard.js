@@ -1,0 +1,35 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Landmark from 'lucide-react-native/icons/landmark';
+import { useTranslation } from 'react-i18next';
+import { usePayoutAccount } from '../../lib/hosting/usePayoutAccount';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { IconRow } from '../ui/IconRow';
+import { ErrorNotice } from '../ui/Notice';
+import { Text } from '../ui/Text';
+import { BankStatusTag } from './BankStatus';
+
+/** What the bank account's status means, and the way to the provider's pages. */
+export function BankCard({ holder, urgent }) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'hosting.bank' });
+  const { status, onboarding } = usePayoutAccount();
+  return (
+    <Card>
+      <IconRow icon={Landmark} title={t('title')} detail={holder}>
+        <BankStatusTag status={status} />
+      </IconRow>
+      <Text>{t(`${status}.meaning`)}</Text>
+      <ErrorNotice error={onboarding.error} />
+      <Button
+        kind={urgent ? 'filled' : 'outlined'}
+        icon={ExternalLink}
+        label={t(`${status}.action`)}
+        busy={onboarding.isPending}
+        onPress={() => onboarding.mutate()}
+      />
+      <Text variant="label" tone="secondary">
+        {t('privacy')}
+      </Text>
+    </Card>
+  );
+}

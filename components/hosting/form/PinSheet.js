@@ -1,0 +1,40 @@
+import { useMutation } from '@tanstack/react-query';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useTranslation } from 'react-i18next';
+import { locateDevice } from '../../../lib/location/locateDevice';
+import { PinPicker } from '../../map/PinPicker';
+import { Button } from '../../ui/Button';
+import { Column, Row } from '../../ui/Layout';
+import { ErrorNotice } from '../../ui/Notice';
+import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+
+export function PinSheet({ venue: { town, point }, visible, onChange, onClose }) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'hosting.venue' });
+  const locating = useMutation({ mutationFn: () => locateDevice(), onSuccess: (here) => onChange(here) });
+  return (
+    <Sheet
+      title={t('pin')}
+      visible={visible}
+      onClose={onClose}
+      footer={<Button label={t('pinDone')} onPress={onClose} />}
+    >
+      <Column gap="m">
+        <Text tone="secondary">{t('pinHint')}</Text>
+        <PinPicker point={point ?? { lat: town.lat, lng: town.lng }} onChange={onChange} />
+        <ErrorNotice error={locating.error} />
+        <Row spread wrap>
+          <Button
+            kind="outlined"
+            small
+            icon={LocateFixed}
+            label={t('here')}
+            busy={locating.isPending}
+            onPress={() => locating.mutate()}
+          />
+          {point && <Button kind="plain" small label={t('pinRemove')} onPress={() => onChange(null)} />}
+        </Row>
+      </Column>
+    </Sheet>
+  );
+}
