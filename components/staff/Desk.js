@@ -1,4 +1,5 @@
 import { useNavigationState, useRoute } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { refreshConsole } from '../../lib/staff/useConsole';
 import { color, size, space } from '../../lib/theme/tokens';
@@ -14,6 +15,7 @@ import { useQueueSummary } from './useQueueSummary';
 
 /** The console on a wide screen: rail, queue and file. */
 export function Desk({ queue, id }) {
+  const { t } = useTranslation();
   const { title, detail } = useQueueSummary()(queue);
   const { File } = QUEUES[queue];
   const { key } = useRoute();
@@ -30,7 +32,7 @@ export function Desk({ queue, id }) {
           <QueuePane key={queue} queue={queue} selectedId={id} />
         </View>
         {File && (
-          <Column fill role="main" style={!id && styles.blank}>
+          <Column fill role="region" aria-label={t('staff.file')} style={!id && styles.blank}>
             {id ? <File key={id} id={id} /> : <Mark size={96} />}
           </Column>
         )}

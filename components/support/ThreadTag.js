@@ -10,7 +10,7 @@ const LOOKS = {
   closed: { icon: Archive },
 };
 
-export function ThreadTag({ status }) {
+export function ThreadTag({ status, ...tag }) {
   const { t } = useTranslation();
-  return <Tag {...LOOKS[status]} label={t(`support.status.${status}`)} />;
+  return <Tag {...LOOKS[status]} label={t(`support.status.${status}`)} {...tag} />;
 }

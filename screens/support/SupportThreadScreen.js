@@ -30,7 +30,7 @@ export default function SupportThreadScreen({ navigation, route }) {
   return (
     <Screen
       title={t('title')}
-      action={loaded && <ThreadTag status={thread.data.status} />}
+      action={loaded && <ThreadTag status={thread.data.status} icon={null} />}
       scrollRef={scrollRef}
       onRefresh={thread.refetch}
       footer={loaded && <MessageBar key={threadId} threadId={threadId} />}

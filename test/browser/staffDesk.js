@@ -4,7 +4,7 @@ import { createStaff } from '../helpers/people.js';
 export async function openDesk(app, path) {
   await app.page.setViewportSize({ width: 1360, height: 820 });
   await app.open(`/staff/${path}`, { as: await createStaff() });
-  const file = app.page.getByRole('main');
+  const file = app.page.getByRole('region', { name: 'File' });
   return {
     ...app,
     file,

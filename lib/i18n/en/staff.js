@@ -1,5 +1,6 @@
 export default {
   title: 'Staff console',
+  file: 'File',
   backToApp: 'Back to the app',
   groups: { waiting: 'To decide', manage: 'Manage' },
   emptyList: 'Nothing in this list',

@@ -70,7 +70,7 @@ export default {
     whenDeletedDetail: 'Nous ne gardons que le résultat.',
     id: { name: 'Pièce d’identité', hint: 'Carte, passeport ou permis, date de naissance lisible' },
     selfie: { name: 'Selfie', hint: 'Visage entier, bien éclairé, sans lunettes de soleil' },
-    take: 'Prendre une photo',
+    take: 'Photographier',
     retake: 'Reprendre',
     choose: 'Choisir',
     retry: 'Réessayer',

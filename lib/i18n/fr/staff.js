@@ -1,5 +1,6 @@
 export default {
   title: 'Console équipe',
+  file: 'Dossier',
   backToApp: 'Retour à l’appli',
   groups: { waiting: 'À traiter', manage: 'Gérer' },
   emptyList: 'Rien dans cette liste',
