@@ -1,11 +1,11 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { useTranslation } from 'react-i18next';
-import { usePayoutAccount } from '../../lib/hosting/usePayoutAccount';
+import { usePaymentsClosed, usePayoutAccount } from '../../lib/hosting/usePayoutAccount';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconRow } from '../ui/IconRow';
-import { ErrorNotice } from '../ui/Notice';
+import { ErrorNotice, Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { BankStatusTag } from './BankStatus';
 
@@ -13,6 +13,8 @@ import { BankStatusTag } from './BankStatus';
 export function BankCard({ holder, urgent }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'hosting.bank' });
   const { status, onboarding } = usePayoutAccount();
+  if (usePaymentsClosed()) return <Notice icon={Landmark} message={t('closed')} />;
+
   return (
     <Card>
       <IconRow icon={Landmark} title={t('title')} detail={holder}>

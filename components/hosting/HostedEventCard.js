@@ -51,8 +51,10 @@ export const HostedEventCard = memo(function HostedEventCard({ event, onShare })
               <Text variant="label" tone="secondary" shrink>
                 {event.localStart ? format.friendlyStart(event) : t('dashboard.undated')}
               </Text>
-              <StatusTag event={event} />
-              <PrivateTag event={event} />
+              <Row wrap gap="xs">
+                <StatusTag event={event} />
+                <PrivateTag event={event} />
+              </Row>
             </Row>
           </Column>
         </Row>

@@ -55,7 +55,7 @@ export function changeFields(form, changes) {
  * The event form's state, copied to the device at each change until the server has it.
  * `submit` ends in `onSaved()`, in `onFaults(names, refusal?)` with the errors beside their fields, or in `failure`.
  */
-export function useEventForm({ eventId, params, values }) {
+export function useEventForm({ eventId, params, values, restored }) {
   // A blank field is no fault until the organiser tries to publish.
   const lastIntent = useRef('draft');
   const form = useForm({
@@ -68,15 +68,18 @@ export function useEventForm({ eventId, params, values }) {
 
   const { subscribe } = form;
   useEffect(() => {
-    let lastKept = JSON.stringify(values);
+    const atOpening = JSON.stringify(values);
+    let latest = atOpening;
     // It is also called when a field is merely left or checked.
     function callback(state) {
       const typed = JSON.stringify(state.values);
-      if (typed !== lastKept) keepForm({ eventId, params, values: JSON.parse(typed) });
-      lastKept = typed;
+      if (typed === latest) return;
+      latest = typed;
+      if (typed === atOpening && !restored) dropForm(eventId);
+      else keepForm({ eventId, params, values: JSON.parse(typed) });
     }
     return subscribe({ formState: { values: true }, callback });
-  }, [subscribe, eventId, params, values]);
+  }, [subscribe, eventId, params, values, restored]);
 
   const saving = useMutation({
     async mutationFn(intent) {

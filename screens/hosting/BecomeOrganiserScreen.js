@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { BankCard } from '../../components/hosting/BankCard';
+import { DashboardRow } from '../../components/hosting/DashboardRow';
 import { HostsOnly } from '../../components/hosting/HostsOnly';
 import { PosterFan } from '../../components/hosting/PosterFan';
 import { Button } from '../../components/ui/Button';
 import { Column } from '../../components/ui/Layout';
+import { RowGroup } from '../../components/ui/RowGroup';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { useProfile } from '../../lib/account/useAccount';
@@ -14,15 +16,19 @@ function OrganiserAccount({ navigation }) {
   const { name, legalName, payoutStatus } = useProfile();
   const unsaved = useUnsavedForms()?.[0];
   const canCharge = payoutStatus === 'active';
-  const bankComesFirst = !canCharge && (Boolean(unsaved) || payoutStatus === 'restricted');
+  const isOverForm = navigation.getState().routes.some((route) => route.name === 'EventForm');
+  const hasEventWaiting = isOverForm || Boolean(unsaved);
+  const bankComesFirst = !canCharge && (hasEventWaiting || payoutStatus === 'restricted');
+  // A browser comes back from the provider to a fresh app, where only the device's copy of the form is left.
+  const toForm = () => (isOverForm ? navigation.goBack() : navigation.replace('EventForm', unsaved?.params));
   return (
     <Screen
       title={t('title')}
       footer={
         <Button
           kind={bankComesFirst ? 'outlined' : 'filled'}
-          label={t(unsaved ? 'resume' : 'create')}
-          onPress={() => navigation.popTo('EventForm', unsaved?.params, { merge: true })}
+          label={t(hasEventWaiting ? 'resume' : 'create')}
+          onPress={toForm}
         />
       }
     >
@@ -36,6 +42,11 @@ function OrganiserAccount({ navigation }) {
         </Text>
       </Column>
       <BankCard holder={legalName} urgent={bankComesFirst} />
+      {!isOverForm && (
+        <RowGroup>
+          <DashboardRow />
+        </RowGroup>
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
-import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Eye from 'lucide-react-native/icons/eye';
 import { useTranslation } from 'react-i18next';
+import { DashboardRow } from '../../components/hosting/DashboardRow';
 import { EventSharing } from '../../components/hosting/EventSharing';
 import { LitPoster } from '../../components/hosting/LitPoster';
 import { Column } from '../../components/ui/Layout';
@@ -10,13 +10,19 @@ import { RowGroup } from '../../components/ui/RowGroup';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { useHostedEvent } from '../../lib/hosting/useHostedEvents';
+import ManageEventScreen from './ManageEventScreen';
 
 export default function PublishedScreen({ route, navigation }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'hosting.published' });
   const { eventId } = route.params;
+  const query = useHostedEvent(eventId);
+  // A browser's history can lead back here long afterwards.
+  if (query.data && query.data.status !== 'published')
+    return <ManageEventScreen route={route} navigation={navigation} />;
+
   return (
     <Screen title={t('title')} leave="close">
-      <QueryState query={useHostedEvent(eventId)}>
+      <QueryState query={query}>
         {(event) => (
           <>
             <LitPoster event={event} />
@@ -36,7 +42,7 @@ export default function PublishedScreen({ route, navigation }) {
                 title={t('view')}
                 onPress={() => navigation.navigate('Event', { eventId })}
               />
-              <LinkRow icon={ChartColumn} title={t('dashboard')} onPress={() => navigation.popTo('Dashboard')} />
+              <DashboardRow />
             </RowGroup>
           </>
         )}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useThemes } from '../../../lib/events/useThemes';
 import { useFormat } from '../../../lib/format/useFormat';
 import { themeChanges } from '../../../lib/hosting/formValues';
@@ -15,6 +16,9 @@ import { Section } from '../../ui/Section';
 import { Sheet } from '../../ui/Sheet';
 import { FieldPair } from './FieldPair';
 import { ThemeSheet } from './ThemeSheet';
+
+// A phone's field grows with its text by itself.
+const GROWING = { maxHeight: 320, ...Platform.select({ web: { fieldSizing: 'content' } }) };
 
 function ThemeField() {
   const { t } = useTranslation();
@@ -86,6 +90,7 @@ export function EssentialsSection() {
         placeholder={t('descriptionExample')}
         limit={EVENT_LIMITS.description}
         multiline
+        inputStyle={GROWING}
       />
     </Section>
   );

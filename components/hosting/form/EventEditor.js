@@ -30,8 +30,9 @@ export const EventEditor = memo(function EventEditor({ opening, event, onStartOv
   async function onFaults(names, refusal) {
     sections.current.reveal(names);
     if (refusal !== 'payout_required') return;
-    if (await askToConfirm(t('hosting.questions.bank', { returnObjects: true })))
-      navigation.navigate('BecomeOrganiser');
+    if (!(await askToConfirm(t('hosting.questions.bank', { returnObjects: true })))) return;
+    form.clearErrors('price');
+    navigation.navigate('BecomeOrganiser');
   }
 
   function onSubmit(intent) {

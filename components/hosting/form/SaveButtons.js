@@ -9,7 +9,7 @@ export function SaveButtons({ isLive, busyWith, onSubmit }) {
   const submitting = (intent) => ({
     busy: busyWith === intent,
     disabled: busyWith !== null && busyWith !== intent,
-    style: styles.button,
+    style: [styles.button, styles[intent]],
     onPress: () => onSubmit(intent),
   });
   return (
@@ -20,4 +20,8 @@ export function SaveButtons({ isLive, busyWith, onSubmit }) {
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.s } });
+const styles = StyleSheet.create({
+  button: { flexShrink: 1, paddingHorizontal: space.s },
+  draft: { flexGrow: 1 },
+  publish: { flexGrow: 4 },
+});

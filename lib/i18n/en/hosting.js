@@ -23,6 +23,7 @@ export default {
   },
   bank: {
     title: 'Bank account',
+    closed: 'Payments are not open on Lampion yet. Free events work in full.',
     privacy: 'You enter your bank details with our payment provider. Lampion never sees them.',
     none: {
       tag: 'Not added',
@@ -42,7 +43,7 @@ export default {
     active: {
       tag: 'Active',
       line: 'Bank account active',
-      short: 'Payouts leave 48 hours after each event',
+      short: 'Paid 48 hours after each event',
       meaning: 'You can sell tickets. Your share leaves for this account 48 hours after each event ends.',
       action: 'Update my details',
     },
@@ -196,12 +197,12 @@ export default {
     whoSeesAddress: 'Who sees the address?',
     public: {
       name: 'Public',
-      detail: 'Shown in search, in its theme and on the map',
+      detail: 'Anyone can find it on Lampion',
       address: 'Anyone signed in to Lampion. Others see only the town, and a point rounded to about 100 m.',
     },
     private: {
       name: 'Private',
-      detail: 'Reached only through the link that you share',
+      detail: 'Only through the link you share',
       address: 'Only guests who hold a ticket. The link alone shows just the town.',
     },
   },

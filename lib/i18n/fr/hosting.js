@@ -4,7 +4,10 @@ export default {
     title: 'Devenir organisateur',
     heading: 'À vous de recevoir',
     free: { title: 'Publiez en deux minutes', detail: 'Pour un événement gratuit, votre nom suffit.' },
-    paid: { title: 'Vendez des billets', detail: 'Lampion garde {{fee}} %. Le reste est versé 48 h après la fin.' },
+    paid: {
+      title: 'Vendez des billets',
+      detail: 'Lampion garde {{fee}} %. Le reste est versé 48\u00a0h après la fin.',
+    },
     safe: { title: 'Choisissez qui vient', detail: 'Lien privé, tranche d’âge, invités vérifiés.' },
     legalName: 'Prénom et nom',
     legalNameHint: 'Comme sur votre pièce d’identité. Les invités ne voient que votre pseudo.',
@@ -23,6 +26,7 @@ export default {
   },
   bank: {
     title: 'Compte bancaire',
+    closed: 'Les paiements ne sont pas encore ouverts sur Lampion. Les événements gratuits, eux, fonctionnent.',
     privacy: 'Vos coordonnées bancaires se saisissent chez notre prestataire de paiement. Lampion ne les voit jamais.',
     none: {
       tag: 'À ajouter',
@@ -42,8 +46,8 @@ export default {
     active: {
       tag: 'Actif',
       line: 'Compte bancaire actif',
-      short: 'Versement 48 h après chaque événement',
-      meaning: 'Vous pouvez vendre des billets. Votre part est virée sur ce compte 48 h après chaque événement.',
+      short: 'Versement 48\u00a0h après la fin',
+      meaning: 'Vous pouvez vendre des billets. Votre part est virée sur ce compte 48\u00a0h après chaque événement.',
       action: 'Modifier mes coordonnées',
     },
     restricted: {
@@ -106,7 +110,7 @@ export default {
     due: 'À verser',
     held: 'Retenu',
     paid: 'Déjà versé',
-    dueOn: '{{day}}, 48 h après la fin',
+    dueOn: '{{day}}, 48\u00a0h après la fin',
     whyHeld: 'Cette somme est retenue le temps que l’équipe Lampion examine une suspension ou des signalements.',
     states: { due: 'Versement prévu', held: 'Versement retenu', queued: 'Versement en route', paid: 'Déjà versé' },
   },
@@ -165,7 +169,7 @@ export default {
     question: 'Où cela se passe-t-il ?',
     search: 'Commune, code postal, lieu',
     here: 'Je suis sur place',
-    hereDetail: 'Lit votre position une fois, pour placer le repère',
+    hereDetail: 'Votre position sert de repère',
     yours: 'Vos lieux',
     venues: 'Lieux',
     towns: 'Communes',
@@ -196,12 +200,12 @@ export default {
     whoSeesAddress: 'Qui voit l’adresse ?',
     public: {
       name: 'Public',
-      detail: 'Dans la recherche, son thème et sur la carte',
+      detail: 'Tout le monde peut le trouver',
       address: 'Toute personne connectée à Lampion. Les autres ne voient que la commune et un point à 100 m près.',
     },
     private: {
       name: 'Privé',
-      detail: 'Seulement par le lien que vous partagez',
+      detail: 'Seulement avec votre lien',
       address: 'Seuls les invités qui ont un billet. Le lien, lui, ne montre que la commune.',
     },
   },
