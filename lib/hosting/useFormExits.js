@@ -21,7 +21,10 @@ export function useFormExits(eventId, event, unsaved) {
 
   return {
     draft: () => leave('draftSaved', 'Dashboard', { section: 'drafts' }),
-    deleted: () => leave('draftDeleted', 'Dashboard', { section: 'drafts' }),
+    deleted() {
+      dropForm(eventId);
+      leave('draftDeleted', 'Dashboard', { section: 'drafts' });
+    },
     publish() {
       if (event?.status === 'published') return leave('changesSaved', 'ManageEvent', { eventId });
       allowLeaving();

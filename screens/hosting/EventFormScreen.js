@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EventEditor } from '../../components/hosting/form/EventEditor';
 import { HostsOnly } from '../../components/hosting/HostsOnly';
@@ -8,7 +8,7 @@ import { hasUsableData, QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import { statusOf } from '../../lib/events/eventState';
 import { isEditable } from '../../lib/hosting/hostedEventState';
-import { useUnsavedForms } from '../../lib/hosting/unsavedForms';
+import { dropForm, useUnsavedForms } from '../../lib/hosting/unsavedForms';
 import { useHostedEvent } from '../../lib/hosting/useHostedEvents';
 import { useOpening } from '../../lib/hosting/useOpening';
 import { explain } from '../../lib/i18n/explain';
@@ -29,9 +29,15 @@ function FormFromEvent({ params, navigation }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'hosting' });
   const [source, setSource] = useState(null);
   const query = useHostedEvent(params.eventId ?? params.copyOf, { refetchOnMount: 'always', enabled: !source });
-  if (source) return <Form params={params} source={source} />;
-
   const opens = hasUsableData(query) && (params.copyOf || isEditable(query.data));
+  const isOver = query.error?.code === 'event_not_found' || ['ended', 'cancelled'].includes(query.data?.status);
+
+  // Changes that can never be saved would otherwise stay on the dashboard for good.
+  useEffect(() => {
+    if (isOver) dropForm(params.eventId);
+  }, [isOver, params.eventId]);
+
+  if (source) return <Form params={params} source={source} />;
   if (opens && query.isFetchedAfterMount) setSource(query.data);
   return (
     <Screen title={t('form.titles.published')} leave="close">

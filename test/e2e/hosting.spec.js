@@ -158,8 +158,10 @@ test('an incomplete event says what it lacks, and is saved, reopened and deleted
   await expect(app.field('Price per ticket')).toHaveValue('12');
   expect(await eventsOf(organiser)).toMatchObject([{ status: 'draft', city: 'Rennes', lat: 48.11134 }]);
 
+  await app.field('Venue name').fill('Place des Lices');
   await app.button('Delete this draft').click();
   await app.button('Delete').click();
   await expect(app.heading('No drafts')).toBeVisible();
+  await expect(app.text('Galettes')).toBeHidden();
   expect(await eventsOf(organiser)).toHaveLength(0);
 });

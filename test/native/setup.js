@@ -17,3 +17,7 @@ jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),
   unregisterForNotificationsAsync: jest.fn(),
 }));
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);

@@ -131,7 +131,7 @@ test('the dashboard and one event', async ({ app, page, shoot }) => {
 
 test('a suspended event with a long title and large figures', async ({ app, page, shoot }) => {
   const organiser = await createOrganiser({ payout_status: 'restricted' });
-  const title = 'Grand banquet des vendanges tardives et bal sous les platanes de la grande terrasse';
+  const title = 'Grand banquet des vendanges tardives et bal sous les platanes de la grande place';
   const event = await createEvent({ organiser, title, visibility: 'private', price_cents: 49_999, capacity: 5000 });
   const guest = await createPerson();
   await Promise.all([10, 10, 7].map((quantity) => giveTickets(guest, event, quantity)));

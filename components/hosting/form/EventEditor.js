@@ -25,7 +25,8 @@ export const EventEditor = memo(function EventEditor({ opening, event, onStartOv
   const sections = useRef(null);
   const [previewing, setPreviewing] = useState(false);
   const { form, cover, submit, busyWith, failure } = useEventForm(opening);
-  const exits = useFormExits(opening.eventId, event, opening.restored || form.formState.isDirty);
+  const unsaved = form.formState.isDirty || opening.restored || cover.sending || cover.canRetry;
+  const exits = useFormExits(opening.eventId, event, unsaved);
 
   async function onFaults(names, refusal) {
     sections.current.reveal(names);
