@@ -56,7 +56,8 @@ export function Scanner({ eventId, door, onAttendees }) {
         </CameraOff>
       );
     }
-    return <Viewfinder event={door?.event} checking={scanner.checking} onType={() => setTyping(true)} />;
+    const activity = scanner.checking ? 'checking' : filming ? null : 'starting';
+    return <Viewfinder event={door?.event} activity={activity} onType={() => setTyping(true)} />;
   }
 
   return (

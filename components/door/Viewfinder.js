@@ -12,8 +12,8 @@ import { Text } from '../ui/Text';
 const CORNERS =
   'M2 22V11a9 9 0 0 1 9-9h11M78 2h11a9 9 0 0 1 9 9v11M98 78v11a9 9 0 0 1-9 9H78M22 98H11a9 9 0 0 1-9-9V78';
 
-/** What is drawn over the camera between two verdicts. */
-export function Viewfinder({ event, checking, onType }) {
+/** What is drawn over the camera between two verdicts. `activity` is `starting`, `checking` or null. */
+export function Viewfinder({ event, activity, onType }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'door.scanner' });
   const { width, height } = useWindowDimensions();
   const side = Math.min(width * 0.7, height * 0.36);
@@ -25,9 +25,9 @@ export function Viewfinder({ event, checking, onType }) {
           <Path d={CORNERS} stroke={color.lantern} strokeWidth={2} />
         </Svg>
         <Row role="status" style={styles.hint}>
-          {checking && <Spinner size={16} tone="text" aria-hidden />}
+          {activity && <Spinner size={16} tone="text" aria-hidden />}
           <Text variant="labelStrong" centred shrink>
-            {t(checking ? 'checking' : 'aim')}
+            {t(activity ?? 'aim')}
           </Text>
         </Row>
       </Column>

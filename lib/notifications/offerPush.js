@@ -9,17 +9,17 @@ const LAST_OFFER = 'pushOfferedAt';
 const BETWEEN_OFFERS = 30 * DAY;
 
 /**
- * Says what notifications bring a `'guest'` or a `'host'`. Only a yes leads to the system's prompt, which iOS shows
- * just once. Does nothing where the question is settled, or was asked lately.
+ * Says what notifications bring. Only a yes leads to the system's prompt, which iOS shows just once.
+ * Does nothing where the question is settled, or was asked lately.
  */
-export async function offerPush(audience = 'guest') {
+export async function offerPush() {
   if ((await readPermission()) !== 'askable') return;
   if (Date.now() - ((await readStored(LAST_OFFER)) ?? 0) < BETWEEN_OFFERS) return;
   await writeStored(LAST_OFFER, Date.now());
 
   const wanted = await askToConfirm({
     title: i18n.t('inbox.push.title'),
-    message: i18n.t(audience === 'host' ? 'inbox.push.toHost' : 'inbox.push.toGuest'),
+    message: i18n.t('inbox.push.message'),
     confirmLabel: i18n.t('inbox.push.accept'),
     cancelLabel: i18n.t('common.notNow'),
   });

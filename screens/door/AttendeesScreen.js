@@ -31,6 +31,7 @@ export default function AttendeesScreen({ navigation, route }) {
   const { tickets, counts } = attendees.data ?? {};
   const opened = tickets?.find(({ id }) => id === sheet.ticketId);
   const isFiltered = Boolean(filter.typed || filter.status);
+  const hasNobody = !isFiltered && !attendees.isPlaceholderData && counts?.all === 0;
   const refetch = () => Promise.all([door.refetch(), attendees.refetch()]);
 
   function changeFilter(change) {
@@ -54,9 +55,11 @@ export default function AttendeesScreen({ navigation, route }) {
   // While typing, the room above the keyboard goes to the results.
   const summary = door.data && !filter.typed && (
     <EventStrip event={door.data.event}>
-      <Text variant="labelStrong" tone="good">
-        {t('arrivals', door.data.arrivals)}
-      </Text>
+      {!hasNobody && (
+        <Text variant="labelStrong" tone="good">
+          {t('arrivals', door.data.arrivals)}
+        </Text>
+      )}
     </EventStrip>
   );
   const emptiness = isFiltered ? 'attendees.noMatch' : 'attendees.nobody';
@@ -74,7 +77,7 @@ export default function AttendeesScreen({ navigation, route }) {
 
   return (
     <Screen title={t('attendees.title')} action={toScanner} scroll={false} onRefresh={refetch}>
-      <AttendeeFilters {...filter} counts={counts} onChange={changeFilter} />
+      {!hasNobody && <AttendeeFilters {...filter} counts={counts} onChange={changeFilter} />}
       <List
         ref={list}
         query={{ ...attendees, refetch }}

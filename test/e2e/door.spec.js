@@ -64,7 +64,7 @@ test('the next ticket scans without a tap, and a code can be typed meanwhile', a
   const hugo = await createGuest({ display_name: 'Hugo' });
   const [second, third] = await giveTickets(hugo, event, 2);
   const codes = await Promise.all([qrOf(guest, ticket), qrOf(hugo, second)]);
-  await film(...codes.flatMap((code) => Array(4).fill(code)), ...Array(30).fill(null));
+  await film(...codes.flatMap((code) => Array(6).fill(code)), ...Array(30).fill(null));
   await openDoor(app);
   await expect(app.text('Léa can come in')).toBeVisible();
   await expect(app.text('Hugo can come in')).toBeVisible();

@@ -115,7 +115,7 @@ test('an organiser sees who will be refunded before leaving, and they are', asyn
   const order = await buy(guest, await createEvent({ organiser, price_cents: 1500 }), 2);
   await app.open('/settings/delete-account', { as: organiser });
   await expect(app.heading('Your event will be cancelled')).toBeVisible();
-  await expect(app.text('1 guest told · €30 refunded')).toBeVisible();
+  await expect(app.text('1 guest · €30 will be refunded')).toBeVisible();
   await deleteAccount(app);
   await expect.poll(() => refundsOf(order)).toEqual([3000]);
 });

@@ -2,6 +2,7 @@ export default {
   arrivals: '{{arrived, number}} / {{expected, number}} arrived',
   scanner: {
     title: 'Scanner',
+    starting: 'Starting the camera…',
     aim: 'Aim at the ticket’s QR code',
     checking: 'Checking…',
     torch: 'Torch',

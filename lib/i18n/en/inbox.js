@@ -10,8 +10,7 @@ export default {
   push: {
     channel: 'Bookings and events',
     title: 'Shall we keep you posted?',
-    toHost: 'Hear when someone books, and when your money is on its way. You choose what you receive in Settings.',
-    toGuest:
+    message:
       'Get a reminder the day before, and hear at once if an event moves or is cancelled. You choose what you receive in Settings.',
     accept: 'Turn on notifications',
   },

@@ -2,6 +2,7 @@ export default {
   arrivals: '{{arrived, number}} / {{expected, number}} arrivées',
   scanner: {
     title: 'Scanner',
+    starting: 'La caméra démarre…',
     aim: 'Visez le QR code du billet',
     checking: 'Vérification…',
     torch: 'Lampe',

@@ -10,9 +10,7 @@ export default {
   push: {
     channel: 'Réservations et événements',
     title: 'On vous tient au courant ?',
-    toHost:
-      'Sachez quand quelqu’un réserve, et quand votre versement est en route. Vous choisissez ce que vous recevez dans les réglages.',
-    toGuest:
+    message:
       'Recevez un rappel la veille, et sachez aussitôt si un événement est déplacé ou annulé. Vous choisissez ce que vous recevez dans les réglages.',
     accept: 'Activer les notifications',
   },
