@@ -20,7 +20,7 @@ const link = z.object({ url: z.url() });
 
 const encode = encodeURIComponent;
 
-/** All that Lampion asks of a payment provider. docs/payments.md gives the HTTP contract. */
+/** All that Lampion asks of a payment provider. docs/providers.md gives the HTTP contract. */
 export const provider = {
   createPayment: (orderId, { amountCents, description, language }) =>
     askGateway('/intents', {
