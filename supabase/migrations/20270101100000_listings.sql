@@ -27,6 +27,9 @@ create table public.listings (
 create index listings_by_date on public.listings (
   start_at, id, end_at, local_start, last_day, price_cents, age_min, age_max, lat, lng
 ) include (local_end, category, theme_id, organiser_id, published_at, time_zone);
+create index long_listings_by_date on public.listings (
+  start_at, id, end_at, local_start, last_day, price_cents, age_min, age_max, lat, lng
+) include (category, theme_id, organiser_id) where last_day > local_start::date + 1;
 create index listings_by_price on public.listings (
   price_cents, start_at, id, end_at, local_start, last_day, age_min, age_max, lat, lng
 ) include (category, organiser_id);
@@ -48,6 +51,10 @@ create index listings_by_term on public.listings using gin (terms) with (fastupd
 alter table public.listings enable row level security;
 create policy "Anyone reads listings" on public.listings for select using (true);
 grant select on public.listings to anon, authenticated;
+
+-- Each listing twice, so that one query can read two ranges of indexes and still merge them in order.
+create view private.listings_twice as
+select ctid, *, false as began_earlier from public.listings union all select ctid, *, true from public.listings;
 
 -- To fill a page, a search can sort all its matches, or walk the table in order until it has met enough of them.
 -- The two cost the same when a page's worth is met within this many rows.

@@ -27,6 +27,15 @@ language sql stable strict as $$
     period, (private.period_end(period, now() at time zone 'Etc/GMT-14') at time zone 'Etc/GMT+12'))
 $$;
 
+-- Where dates are all that can narrow a search, short events are sought from just before the day, and only the few
+-- long ones from the beginning.
+create function private.runs_from(day date, dates_lead boolean) returns text
+language sql stable strict as $$
+  select format('last_day >= %1$L' || case when dates_lead then
+    ' and case when began_earlier then start_at < %2$L and last_day > local_start::date + 1 else start_at >= %2$L end'
+    else '' end, day, (day - 1)::timestamp at time zone 'Etc/GMT-14')
+$$;
+
 create function private.lies_in_box(south float8, west float8, north float8, east float8) returns text
 language sql stable as $$
   select format('lat between %L and %L and lng between %L and %L', south, north, west, east)
@@ -108,7 +117,8 @@ begin
       select array_agg(organiser_id) from public.blocked_organisers where user_id = viewer)),
     'text', words.condition,
     'dates', nullif(concat_ws(' and ',
-      private.condition('last_day >= %L', filters."from"),
+      private.runs_from(filters."from",
+        dates_lead => num_nonnulls(filters."text", place.lat) = 0 and filters."sort" is distinct from 'price'),
       private.condition('local_start < %1$L and start_at < %1$L::date + 1', filters."to" + 1),
       private.runs_during(filters."when")), ''),
     'radius', private.lies_within(place, place."radiusKm"),
@@ -126,10 +136,13 @@ begin
   )), filters, place, words)::private.search;
 end $$;
 
-create function private.all_of(conditions jsonb, extra text default null) returns text
+-- What follows FROM in a query for the listings that meet all of these.
+create function private.listings_where(conditions jsonb, extra text default null) returns text
 language plpgsql immutable as $$
 begin
-  return concat_ws(' and ', (select string_agg(value, ' and ') from jsonb_each_text(conditions)), extra);
+  return format('%s listings where %s',
+    case when conditions ->> 'dates' like '%began_earlier%' then 'private.listings_twice' else 'public.listings' end,
+    concat_ws(' and ', (select string_agg(value, ' and ') from jsonb_each_text(conditions)), extra));
 end $$;
 
 -- Counting stops here, and the app writes "999+".
@@ -143,7 +156,7 @@ language plpgsql stable as $$
 declare
   total int;
 begin
-  execute format('select count(*) from (select from public.listings where %s limit %s) found',
-    private.all_of(conditions, extra), private.count_limit()) into total;
+  execute format('select count(*) from (select from %s limit %s) found',
+    private.listings_where(conditions, extra), private.count_limit()) into total;
   return total;
 end $$;

@@ -3,13 +3,13 @@
 create function private.count_options(conditions jsonb, options jsonb) returns jsonb
 language plpgsql stable as $$
 declare
-  pass_limit int := (select 2 * private.count_limit() * count(*) from jsonb_object_keys(options));
+  pass_limit int := (select private.count_limit() * (2 * count(*) - 1) from jsonb_object_keys(options));
   counts jsonb;
   passed int;
 begin
-  execute format('select jsonb_build_object(%s), count(*) from (select * from public.listings where %s limit %s) found',
+  execute format('select jsonb_build_object(%s), count(*) from (select * from %s limit %s) found',
     (select string_agg(format('%L, count(*) filter (where %s)', key, value), ', ') from jsonb_each_text(options)),
-    private.all_of(conditions), pass_limit) into counts, passed;
+    private.listings_where(conditions), pass_limit) into counts, passed;
   return (
     select jsonb_object_agg(key, case
       when passed = pass_limit and value::int < private.count_limit() then private.count_listings(conditions, options ->> key)
@@ -19,7 +19,7 @@ end $$;
 
 -- The figures beside the options of the filter sheet. Each ignores its own filter.
 create function public.count_events(filters jsonb default null, place jsonb default null) returns jsonb
-language plpgsql stable security definer set search_path = '' set jit = off as $$
+language plpgsql stable security definer set search_path = '' set jit = off set random_page_cost = 1.1 as $$
 declare
   conditions jsonb := (private.read_search(filters, place)).conditions;
 begin
@@ -46,25 +46,22 @@ $$;
 
 -- The filters whose loosening, each by itself, would bring more events. A null value means removing the filter.
 create function public.loosen_search(filters jsonb default null, place jsonb default null) returns jsonb
-language plpgsql stable security definer set search_path = '' set jit = off as $$
+language plpgsql stable security definer set search_path = '' set jit = off set random_page_cost = 1.1 as $$
 declare
   search private.search := private.read_search(filters, place);
   total int := private.count_listings(search.conditions);
   options jsonb := '[]';
   filter text;
-  count_without int;
-  wider record;
+  counts jsonb;
 begin
   foreach filter in array array['dates', 'radius', 'price', 'age', 'categories', 'theme', 'bookable', 'text'] loop
     continue when not search.conditions ? filter;
-    count_without := private.count_listings(search.conditions - filter);
-    continue when count_without = total;
-
-    select value, count into wider
-    from private.wider_values(search, filter), private.count_listings(search.conditions - filter, condition) count
-    where count > total limit 1;
-    options := options
-      || jsonb_build_object('filter', filter, 'value', wider.value, 'count', coalesce(wider.count, count_without));
+    counts := private.count_options(search.conditions - filter, '{"none": "true"}' || (
+      select coalesce(jsonb_object_agg(value, condition), '{}') from private.wider_values(search, filter)));
+    options := options || to_jsonb(array(
+      select jsonb_build_object('filter', filter, 'value', wider, 'count', value)
+      from jsonb_each(counts), cast(nullif(key, 'none') as int) wider
+      where value::int > total order by wider nulls last limit 1));
   end loop;
   return jsonb_build_object('options', options);
 end $$;

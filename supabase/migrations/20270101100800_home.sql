@@ -1,7 +1,7 @@
 create function private.home_row(search private.search) returns jsonb
 language plpgsql stable as $$
 begin
-  return private.listing_cards(search, array(select id from unnest((private.find_hits(search, null, 10)).hits)));
+  return private.listing_cards(search, array(select id from unnest((private.find_hits(search, 10)).hits)));
 end $$;
 
 -- Widens until there are events. Across all France, where the radius is null, the nearest come first.
@@ -17,7 +17,7 @@ begin
 end $$;
 
 create function public.home_rows(place jsonb default null) returns jsonb
-language plpgsql stable security definer set search_path = '' set jit = off as $$
+language plpgsql stable security definer set search_path = '' set jit = off set random_page_cost = 1.1 as $$
 declare
   everything private.search := private.read_search(null, place);
   centre jsonb := jsonb_strip_nulls(to_jsonb(everything.place)) - 'radiusKm';
