@@ -104,7 +104,7 @@ insert into demo.events values
     'une frontale dans le sac.'),
   ('Feu de camp et télescope sur le causse', 'outdoors-6', 'outdoor', 'Céleste Delpech',
     'sat+3', '21:00', '4h', 9, 10, 20, '',
-    'Reilhac', 'Le pré de Céleste', 'Route de Gramat', 44.7012, 1.7201,
+    'Gramat', 'Le pré de Céleste', 'Route de Reilhac', 44.7012, 1.7201,
     'L’un des ciels les plus noirs de France est au-dessus de mon pré. Planètes et nébuleuses à l’oculaire, soupe '
     'et guimauves près du feu. On peut planter sa tente.'),
   ('Gavarnie par le sentier des bergers', 'outdoors-1', 'outdoor', 'Bernard Pujol',

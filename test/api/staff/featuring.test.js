@@ -1,6 +1,6 @@
 import { refusalOf, visitor } from '../../helpers/backend.js';
 import { createEvent, inHours } from '../../helpers/events.js';
-import { noticesOf } from '../../helpers/payments.js';
+import { toldOf } from '../../helpers/payments.js';
 import { createStaff } from '../../helpers/people.js';
 import { decideEvent, outcomesOf, readQueue, uniqueWord } from '../../helpers/staff.js';
 
@@ -25,7 +25,7 @@ test('featuring makes an event a team pick, once, until it is undone', async () 
 
   await feature(event, false);
   expect(await isTeamPick(event)).toBe(false);
-  expect(await noticesOf({ id: event.organiser_id }, 'own_event_featured')).toHaveLength(1);
+  expect(await toldOf({ id: event.organiser_id }, 'own_event_featured')).toHaveLength(1);
 });
 
 test.each([

@@ -1,6 +1,6 @@
 import { refusalOf, sql, visitor } from '../../helpers/backend.js';
 import { createEvent } from '../../helpers/events.js';
-import { noticesOf } from '../../helpers/payments.js';
+import { toldOf } from '../../helpers/payments.js';
 import { createGuest, createPerson, createStaff } from '../../helpers/people.js';
 import { arrangeReports, report } from '../../helpers/safety.js';
 import { decideEvent, outcomesOf, readQueue, statusOf, uniqueWord } from '../../helpers/staff.js';
@@ -25,7 +25,7 @@ test('one person’s third open report flags the event, which hides nothing and 
 
   await decide(nora, event, 'dismissed');
   expect(await talliesOf(event)).toEqual({ dismissed: expect.objectContaining({ count: 3, flagged: false }) });
-  expect(await noticesOf(guest, 'report_decided')).toMatchObject([{ outcome: 'dismissed', title: event.title }]);
+  expect(await toldOf(guest, 'report_decided')).toMatchObject([{ outcome: 'dismissed', title: event.title }]);
 });
 
 test('three people reporting at once flag the event', async () => {
@@ -57,7 +57,7 @@ test('a report filed after the reading stays open', async () => {
   expect(await readQueue(nora, 'staff_event_reports', { event_id: event.id })).toMatchObject([
     { person: { id: late.id }, reason: 'unsafe', note: 'No way out' },
   ]);
-  expect(await noticesOf(late, 'report_decided')).toEqual([]);
+  expect(await toldOf(late, 'report_decided')).toEqual([]);
 });
 
 test('one staff member dismissing while another suspends gives one outcome', async () => {
@@ -72,7 +72,7 @@ test('one staff member dismissing while another suspends gives one outcome', asy
     ]);
     expect(outcomes).toEqual(['already_decided', 'done']);
     const outcome = (await statusOf(event)) === 'suspended' ? 'actioned' : 'dismissed';
-    expect(await noticesOf(reporter, 'report_decided')).toMatchObject([{ outcome }]);
+    expect(await toldOf(reporter, 'report_decided')).toMatchObject([{ outcome }]);
   }
 });
 

@@ -1,7 +1,7 @@
 import { refusalOf, sql, visitor } from '../../helpers/backend.js';
 import { createEvent, giveTickets, inHours } from '../../helpers/events.js';
 import { drainJobs, runJobs } from '../../helpers/jobs.js';
-import { buy, noticesOf, refundsOf, settle, startCheckout, ticketsOf, tryCard } from '../../helpers/payments.js';
+import { buy, toldOf, refundsOf, settle, startCheckout, ticketsOf, tryCard } from '../../helpers/payments.js';
 import { createGuest, createOrganiser, createStaff } from '../../helpers/people.js';
 import { decideEvent, decideUser, outcomesOf, REASON, statusOf, uniqueWord } from '../../helpers/staff.js';
 
@@ -26,14 +26,14 @@ describe('a suspended event', () => {
     expect(await isListed(event)).toBe(false);
     expect(await refusalOf(visitor.rpc('event_detail', { event_id: event.id }))).toBe('event_not_found');
     expect(await refusalOf(buy(holder, event))).toBe('event_suspended');
-    expect(await noticesOf(holder, 'event_suspended')).toEqual([expect.not.objectContaining({ reason: REASON })]);
-    expect(await noticesOf(organiser, 'own_event_suspended')).toMatchObject([{ reason: REASON }]);
+    expect(await toldOf(holder, 'event_suspended')).toEqual([expect.not.objectContaining({ reason: REASON })]);
+    expect(await toldOf(organiser, 'own_event_suspended')).toMatchObject([{ reason: REASON }]);
 
     await decideEvent(nora, 'restore', event);
     expect(await isListed(event)).toBe(true);
     expect(await buy(holder, event)).toMatchObject({ status: 'paid' });
-    expect(await noticesOf(holder, 'event_restored')).toMatchObject([{ eventId: event.id }]);
-    expect(await noticesOf(organiser, 'own_event_restored')).toHaveLength(1);
+    expect(await toldOf(holder, 'event_restored')).toMatchObject([{ eventId: event.id }]);
+    expect(await toldOf(organiser, 'own_event_restored')).toHaveLength(1);
   });
 
   test('gives a refund and no ticket for a payment that was under way', async () => {
@@ -53,7 +53,7 @@ describe('a suspended event', () => {
     await drainJobs();
     expect(await refundsOf(order)).toEqual([3000]);
     expect(await ticketsOf(holder, order)).toMatchObject([{ status: 'void' }, { status: 'void' }]);
-    expect(await noticesOf(organiser, 'own_event_cancelled')).toMatchObject([{ reason: REASON }]);
+    expect(await toldOf(organiser, 'own_event_cancelled')).toMatchObject([{ reason: REASON }]);
     expect(await refusalOf(decideEvent(nora, 'cancel', await createEvent()))).toBe('already_decided');
   });
 
@@ -93,7 +93,7 @@ describe('a suspended event', () => {
     await decideEvent(nora, 'restore', event);
     await runJobs();
     expect(await payouts()).toMatchObject([{ amount_cents: 920 }]);
-    expect(await noticesOf(holder, 'event_restored')).toEqual([]);
+    expect(await toldOf(holder, 'event_restored')).toEqual([]);
   });
 });
 
@@ -113,7 +113,7 @@ describe('a suspended person', () => {
 
     await decideUser(nora, 'suspend', organiser);
     expect(await statuses()).toEqual(['suspended', 'suspended', 'suspended', 'draft', 'ended']);
-    expect(await noticesOf(organiser, 'account_suspended')).toEqual([{ reason: REASON }]);
+    expect(await toldOf(organiser, 'account_suspended')).toEqual([{ reason: REASON }]);
     expect(await refusalOf(decideEvent(nora, 'restore', events[0]))).toBe('organiser_suspended');
 
     await decideUser(nora, 'restore', organiser);

@@ -1,7 +1,7 @@
 import { refusalOf, sql } from '../../helpers/backend.js';
 import { createEvent } from '../../helpers/events.js';
 import { drainJobs } from '../../helpers/jobs.js';
-import { buy, noticesOf } from '../../helpers/payments.js';
+import { buy, toldOf } from '../../helpers/payments.js';
 import { createGuest, createStaff } from '../../helpers/people.js';
 import { submitIdentity } from '../../helpers/safety.js';
 import { outcomesOf } from '../../helpers/staff.js';
@@ -25,7 +25,7 @@ test('approval opens verified-only events', async () => {
 
   await decide(nora, sent, 'verified');
   expect(await buy(guest, event)).toMatchObject({ status: 'paid' });
-  expect(await noticesOf(guest, 'id_verified')).toEqual([{}]);
+  expect(await toldOf(guest, 'id_verified')).toEqual([{}]);
 });
 
 test.each(['verified', 'rejected'])('once %s, both pictures are deleted', async (outcome) => {
@@ -49,7 +49,7 @@ test('a rejection sends its reason and allows another try, five times a day', as
     await decide(nora, sent, 'rejected', ' Blurred ');
   }
   expect(await guest.rpc('my_verification')).toMatchObject({ status: 'rejected', reason: 'Blurred' });
-  expect(await noticesOf(guest, 'id_rejected')).toEqual(Array(5).fill({ reason: 'Blurred' }));
+  expect(await toldOf(guest, 'id_rejected')).toEqual(Array(5).fill({ reason: 'Blurred' }));
   await expect(submitIdentity(guest)).rejects.toMatchObject({ code: 'identity_limit', status: 429 });
 });
 
