@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { hasStarted } from '../../lib/events/eventState';
 import { placeOfTown } from '../../lib/location/places';
 import { DEFAULT_RADIUS_KM, isBlank, sortInForce } from '../../lib/search/criteria';
+import { searchId } from '../../lib/search/searchParams';
 import { changeSearch } from '../../lib/search/useSearch';
 import { EventList } from '../events/EventList';
 import { LinkRow } from '../ui/LinkRow';
@@ -31,7 +32,8 @@ export function ResultList({ search, results }) {
   const { t } = useTranslation();
   const list = useRef(null);
   useScrollToTop(list);
-  useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
+  const asked = searchId({ ...search, text: search.text.trim() });
+  useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [asked]);
 
   const { events = [], town } = results.data ?? {};
   const startedLead = sortInForce(search) === 'date' && events.length > 0 && hasStarted(events[0]);

@@ -17,6 +17,8 @@ export const useResults = (request, options) =>
     initialPageParam: null,
     getNextPageParam: (page) => page.next,
     select: joinPages,
+    // Saved results show at once and are checked straight away, unless that means reading many pages again.
+    staleTime: ({ state }) => (state.data?.pages.length > 3 ? 5 * A_MINUTE : 0),
     meta: { persist: true },
     ...options,
   });

@@ -1,11 +1,11 @@
-import { configureFonts, MD3DarkTheme } from 'react-native-paper';
+import { configureFonts } from 'react-native-paper';
 import { color, font, tint } from './tokens';
 
+// Written out whole: importing Paper's own dark theme would bundle every one of its components.
 export const paperTheme = {
-  ...MD3DarkTheme,
+  dark: true,
   fonts: configureFonts({ config: { fontFamily: font.regular, fontWeight: 'normal', letterSpacing: 0 } }),
   colors: {
-    ...MD3DarkTheme.colors,
     primary: color.lantern,
     onPrimary: color.page,
     primaryContainer: tint.lantern,
@@ -20,6 +20,8 @@ export const paperTheme = {
     onSurface: color.text,
     surfaceVariant: color.nested,
     onSurfaceVariant: color.secondary,
+    surfaceDisabled: color.nested,
+    onSurfaceDisabled: color.outline,
     outline: color.outline,
     outlineVariant: color.hairline,
     error: color.bad,

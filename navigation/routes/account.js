@@ -1,9 +1,6 @@
+import { formRoute } from './formRoute';
+
 export const accountRoutes = [
-  { name: 'Welcome', path: 'welcome', preload: true, load: () => import('../../screens/account/WelcomeScreen') },
-  {
-    name: 'EditProfile',
-    path: 'profile/edit',
-    access: 'member',
-    load: () => import('../../screens/account/ProfileFormScreen'),
-  },
+  formRoute('Welcome', 'welcome', { preload: true }),
+  formRoute('EditProfile', 'profile/edit'),
 ];

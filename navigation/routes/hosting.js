@@ -1,15 +1,9 @@
-const PATHS = {
-  BecomeOrganiser: 'hosting/start',
-  Dashboard: 'hosting',
-  EventForm: 'hosting/edit/:eventId?',
-  Published: 'hosting/published/:eventId',
-  ManageEvent: 'hosting/events/:eventId',
-};
+import { formRoute } from './formRoute';
 
-// These screens load as one piece, since whatever separate pieces share is loaded before Home.
-export const hostingRoutes = Object.entries(PATHS).map(([name, path]) => ({
-  name,
-  path,
-  access: 'member',
-  load: async () => ({ default: (await import('../../screens/hosting'))[name] }),
-}));
+export const hostingRoutes = [
+  formRoute('BecomeOrganiser', 'hosting/start'),
+  formRoute('Dashboard', 'hosting'),
+  formRoute('EventForm', 'hosting/edit/:eventId?'),
+  formRoute('Published', 'hosting/published/:eventId'),
+  formRoute('ManageEvent', 'hosting/events/:eventId'),
+];

@@ -1,3 +1,5 @@
+import { formRoute } from './formRoute';
+
 export const safetyRoutes = [
   {
     name: 'VerifyIdentity',
@@ -6,5 +8,5 @@ export const safetyRoutes = [
     preload: true,
     load: () => import('../../screens/safety/VerifyIdentityScreen'),
   },
-  { name: 'Staff', path: 'staff/:queue?/:id?', access: 'staff', load: () => import('../../screens/staff/StaffScreen') },
+  formRoute('Staff', 'staff/:queue?/:id?', { access: 'staff' }),
 ];

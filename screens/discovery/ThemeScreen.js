@@ -31,7 +31,7 @@ function ThemeEvents({ theme, onLeave }) {
   const name = format.themeName(theme);
   const near = wantsNear && Boolean(place);
   const search = { ...BLANK_SEARCH, themeId: theme.id, ...(near && { place, radiusKm: NEAR_KM }) };
-  const results = useResults(useRequest(search), { refetchOnMount: 'always' });
+  const results = useResults(useRequest(search));
 
   function showNear(wanted) {
     setWantsNear(wanted);

@@ -21,6 +21,7 @@ end $$;
 grant execute on function public.town_at to service_role;
 
 -- Up to 30 towns to name on a map of this box, largest first, leaving out any whose name would crowd a larger one's.
+-- An estimated point would put a name in the wrong place.
 create function public.town_labels(north float8, south float8, east float8, west float8) returns jsonb
 language plpgsql stable security definer set search_path = '' as $$
 declare
@@ -36,11 +37,12 @@ begin
     -- The second branch runs only when the first falls short, so a map of all France reads no village.
     (select * from public.towns where point(lng, lat) <@ visible and population >= 10000 order by population desc, code)
     union all
-    (select * from public.towns where point(lng, lat) <@ visible and population < 10000 order by population desc, code)
+    (select * from public.towns where point(lng, lat) <@ visible and population < 10000 and not point_is_estimated
+      order by population desc, code)
     limit 400
   loop
     spot := point(town.lng, town.lat);
-    continue when box(spot) && any (taken);
+    continue when town.point_is_estimated or box(spot) && any (taken);
     taken := taken || box(spot - clearance, spot + clearance);
     labels := labels || private.town_summary(town);
     exit when cardinality(taken) = 30;

@@ -42,6 +42,7 @@ test('a refused position falls back on the profile’s town', async ({ app, page
   await app.open('/', { as: await createGuest() });
   await app.button('Lyon. Change place').click();
   await app.button(/^My position/).click();
+  await app.button('Use my position').click();
   await expect(app.text('Lampion may not use your position')).toBeVisible();
   await app.button('Close').click();
   await expect(app.button('Lyon. Change place')).toBeVisible();
