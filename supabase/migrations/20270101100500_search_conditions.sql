@@ -18,13 +18,13 @@ language sql immutable as $$
     when 'week' then date_trunc('day', clock) + interval '8 days' end
 $$;
 
--- Judged by the clock at each venue. The first bound holds in every zone, and is there for the indexes.
+-- Judged by the clock at each venue. The first bound is for the indexes, and holds from Réunion to Guadeloupe.
 create function private.runs_during(period text) returns text
 language sql stable strict as $$
   select format(
     'start_at < %2$L and local_end > private.period_start(%1$L, now() at time zone time_zone)'
     ' and local_start < private.period_end(%1$L, now() at time zone time_zone)',
-    period, (private.period_end(period, now() at time zone 'Etc/GMT-14') at time zone 'Etc/GMT+12'))
+    period, (private.period_end(period, now() at time zone 'Indian/Reunion') at time zone 'America/Guadeloupe'))
 $$;
 
 -- Where dates are all that can narrow a search, short events are sought from just before the day, and only the few
@@ -33,7 +33,7 @@ create function private.runs_from(day date, dates_lead boolean) returns text
 language sql stable strict as $$
   select format('last_day >= %1$L' || case when dates_lead then
     ' and case when began_earlier then start_at < %2$L and last_day > local_start::date + 1 else start_at >= %2$L end'
-    else '' end, day, (day - 1)::timestamp at time zone 'Etc/GMT-14')
+    else '' end, day, (day - 1)::timestamp at time zone 'Indian/Reunion')
 $$;
 
 create function private.lies_in_box(south float8, west float8, north float8, east float8) returns text

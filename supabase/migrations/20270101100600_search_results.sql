@@ -175,9 +175,11 @@ exception when data_exception then
   perform private.refuse('invalid_input');
 end $$;
 
+-- The settings keep a common word on its index: a table scan looks cheaper than it is, and a full bitmap turns lossy.
 create function public.search_events(filters jsonb default null, after text default null, place jsonb default null)
 returns jsonb
-language plpgsql stable security definer set search_path = '' set jit = off set random_page_cost = 1.1 as $$
+language plpgsql stable security definer set search_path = ''
+set jit = off set random_page_cost = 1.1 set work_mem = '16MB' as $$
 declare
   page_size constant int := 20;
   search private.search := private.read_search(filters, place);

@@ -19,7 +19,8 @@ end $$;
 
 -- The figures beside the options of the filter sheet. Each ignores its own filter.
 create function public.count_events(filters jsonb default null, place jsonb default null) returns jsonb
-language plpgsql stable security definer set search_path = '' set jit = off set random_page_cost = 1.1 as $$
+language plpgsql stable security definer set search_path = ''
+set jit = off set random_page_cost = 1.1 set work_mem = '16MB' as $$
 declare
   conditions jsonb := (private.read_search(filters, place)).conditions;
 begin
@@ -46,7 +47,8 @@ $$;
 
 -- The filters whose loosening, each by itself, would bring more events. A null value means removing the filter.
 create function public.loosen_search(filters jsonb default null, place jsonb default null) returns jsonb
-language plpgsql stable security definer set search_path = '' set jit = off set random_page_cost = 1.1 as $$
+language plpgsql stable security definer set search_path = ''
+set jit = off set random_page_cost = 1.1 set work_mem = '16MB' as $$
 declare
   search private.search := private.read_search(filters, place);
   total int := private.count_listings(search.conditions);

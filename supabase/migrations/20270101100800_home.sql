@@ -17,7 +17,8 @@ begin
 end $$;
 
 create function public.home_rows(place jsonb default null) returns jsonb
-language plpgsql stable security definer set search_path = '' set jit = off set random_page_cost = 1.1 as $$
+language plpgsql stable security definer set search_path = ''
+set jit = off set random_page_cost = 1.1 set work_mem = '16MB' as $$
 declare
   everything private.search := private.read_search(null, place);
   centre jsonb := jsonb_strip_nulls(to_jsonb(everything.place)) - 'radiusKm';

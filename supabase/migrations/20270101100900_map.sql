@@ -55,7 +55,8 @@ begin
 end $$;
 
 create function public.map_events(area jsonb, filters jsonb default null, place jsonb default null) returns jsonb
-language plpgsql stable security definer set search_path = '' set jit = off set random_page_cost = 1.1 as $$
+language plpgsql stable security definer set search_path = ''
+set jit = off set random_page_cost = 1.1 set work_mem = '16MB' as $$
 declare
   search private.search := private.read_search(filters, place);
   shown private.map_area := private.read_area(area);

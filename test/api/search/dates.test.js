@@ -88,3 +88,10 @@ test('an event that has started comes first, and leaves when the clock passes it
   expect(await titles()).toEqual(['Under way', 'Tomorrow']);
   expect(await titles({ notStarted: true })).toEqual(['Tomorrow']);
 });
+
+test('every commune’s clock lies between Guadeloupe’s and Réunion’s, as the bounds on dates assume', async () => {
+  const beyond = await sql`
+    select distinct time_zone from towns where now() at time zone time_zone
+      not between now() at time zone ${GUADELOUPE.zone} and now() at time zone ${REUNION.zone}`;
+  expect([...beyond]).toEqual([]);
+});
