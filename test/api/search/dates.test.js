@@ -91,7 +91,7 @@ test('an event that has started comes first, and leaves when the clock passes it
 
 test('every commune’s clock lies between Guadeloupe’s and Réunion’s, as the bounds on dates assume', async () => {
   const beyond = await sql`
-    select distinct time_zone from towns where now() at time zone time_zone
-      not between now() at time zone ${GUADELOUPE.zone} and now() at time zone ${REUNION.zone}`;
+    select distinct time_zone from towns where timezone(time_zone, now())
+      not between timezone(${GUADELOUPE.zone}, now()) and timezone(${REUNION.zone}, now())`;
   expect([...beyond]).toEqual([]);
 });
