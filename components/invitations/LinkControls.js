@@ -25,7 +25,7 @@ import { Text } from '../ui/Text';
 
 const useLinkWords = () => useTranslation(undefined, { keyPrefix: 'event.link' }).t;
 
-function WaysToShare({ title, url }) {
+function WaysToShare({ title, url, kind }) {
   const t = useLinkWords();
   const [showingQr, setShowingQr] = useState(false);
   return (
@@ -35,7 +35,7 @@ function WaysToShare({ title, url }) {
       </Text>
       <Row>
         <Button
-          kind="outlined"
+          kind={kind}
           icon={Share}
           label={t('share')}
           style={styles.wide}
@@ -78,8 +78,8 @@ function WaysToChange({ eventId, isOn }) {
   );
 }
 
-/** What an organiser can do with a private event's link. */
-export function LinkControls({ event }) {
+/** What an organiser can do with a private event's link. `shareKind` is its Share button's. */
+export function LinkControls({ event, shareKind = 'outlined' }) {
   const { t: translate } = useTranslation();
   const t = useLinkWords();
   const { data: link, error, refetch } = useEventLink(event.id);
@@ -100,7 +100,7 @@ export function LinkControls({ event }) {
       {link.token ? (
         <>
           <IconRow icon={Link2} tone="link" title={t('on')} detail={t('opened', { count: link.openedCount })} />
-          <WaysToShare title={event.title} url={invitationUrl(link.token)} />
+          <WaysToShare kind={shareKind} title={event.title} url={invitationUrl(link.token)} />
         </>
       ) : (
         <IconRow icon={Link2Off} tone="secondary" title={t('off')} detail={t('offDetail')} />

@@ -27,6 +27,7 @@ export function OverlayBar({ width, solid, title, children }) {
 
 const styles = StyleSheet.create({
   bar: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1, paddingBottom: space.xs },
+  back: { marginRight: 'auto' },
   clear: { pointerEvents: 'box-none' },
   solid: { backgroundColor: color.page, borderBottomWidth: 1, borderColor: color.hairline },
 });

@@ -109,15 +109,12 @@ export default {
   order_not_found: 'This order could not be found.',
   ticket_not_returnable: 'This ticket can no longer be returned.',
   ticket_void: 'This ticket is no longer valid.',
-  refunds_closed: 'The organiser has been paid, so refunds are closed. Write to Support.',
+  refunds_closed: 'Refunds are closed: this event’s payout has been issued.',
   wallet_unavailable: 'The pass could not be made. Try again in a moment.',
 
   // The door
   door_code_format: 'A ticket’s code has 8 letters and digits, such as K7M4-9QXD.',
   too_many_wrong_codes: 'Too many wrong codes. Wait a minute, scan the QR code, or find the guest by name.',
-  event_suspended: 'Our team has suspended this event.',
-  refunds_closed: 'Refunds are closed: this event’s payout has been issued.',
-  ticket_void: 'This ticket has already been cancelled.',
 
   // Support and deletion
   message_empty: 'Write a message, or add a picture.',

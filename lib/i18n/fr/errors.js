@@ -110,16 +110,13 @@ export default {
   order_not_found: 'Cette commande est introuvable.',
   ticket_not_returnable: 'Ce billet ne peut plus être rendu.',
   ticket_void: 'Ce billet n’est plus valable.',
-  refunds_closed: 'L’organisateur a été payé : les remboursements sont clos. Écrivez à l’assistance.',
+  refunds_closed: 'Les remboursements sont clos : le versement de cet événement est parti.',
   wallet_unavailable: 'Impossible de créer la carte Wallet. Réessayez dans un instant.',
 
   // The door
   door_code_format: 'Le code d’un billet compte 8 lettres et chiffres, comme K7M4-9QXD.',
   too_many_wrong_codes:
     'Trop de codes erronés. Attendez une minute, scannez le QR code ou cherchez l’invité par son nom.',
-  event_suspended: 'Notre équipe a suspendu cet événement.',
-  refunds_closed: 'Les remboursements sont clos : le versement de cet événement est parti.',
-  ticket_void: 'Ce billet a déjà été annulé.',
 
   // Support and deletion
   message_empty: 'Écrivez un message ou ajoutez une image.',
