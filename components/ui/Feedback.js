@@ -8,6 +8,9 @@ const layers = createSlot([]);
 
 const useIsFrontmost = (layer) => useSyncExternalStore(layers.subscribe, () => layers.read().at(-1) === layer);
 
+export const useIsUnderSheet = (layer) =>
+  useSyncExternalStore(layers.subscribe, () => layers.read().slice(0, -1).includes(layer));
+
 /** Whether a sheet or a question stands over the Feedback of this `layer`. */
 export function useIsCovered(layer) {
   const asking = useSyncExternalStore(questionSlot.subscribe, questionSlot.read) !== null;

@@ -1,10 +1,11 @@
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { questionSlot } from '../../lib/feedback/askToConfirm';
 import { color, radius, space } from '../../lib/theme/tokens';
 import { Button } from './Button';
 import { Card } from './Card';
+import { DialogWindow } from './DialogWindow';
 import { Column } from './Layout';
 import { Text } from './Text';
 
@@ -15,13 +16,7 @@ export function Question() {
 
   const { title, message, confirmLabel, cancelLabel = t('common.cancel'), danger, answer } = question;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => answer(false)}
-    >
+    <DialogWindow title={title} onClose={() => answer(false)}>
       <ScrollView style={styles.backdrop} contentContainerStyle={styles.centre}>
         <Card padding="xxl" gap="xl" style={styles.dialog}>
           <Column gap="s">
@@ -34,7 +29,7 @@ export function Question() {
           </Column>
         </Card>
       </ScrollView>
-    </Modal>
+    </DialogWindow>
   );
 }
 

@@ -1,10 +1,10 @@
 import X from 'lucide-react-native/icons/x';
-import { lazy, Suspense, useId } from 'react';
+import { lazy, Suspense, useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { color, duration, space } from '../../lib/theme/tokens';
-import { Feedback, useIsCovered } from './Feedback';
+import { Feedback, useIsCovered, useIsUnderSheet } from './Feedback';
 import { useBottomEdge } from './frame';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
@@ -22,9 +22,15 @@ const SheetPanel = lazy(loadSheetPanel);
 export function Sheet({ visible, onClose, title, action, top, footer, tall, children }) {
   const { t } = useTranslation();
   const bottomEdge = useBottomEdge();
-  const [slidingAway] = useDebounce(visible, duration.normal);
   const layer = useId();
   const covered = useIsCovered(layer);
+  // On iOS, a Modal that goes while another stands on it stays behind, unseen, and takes every touch.
+  const underSheet = useIsUnderSheet(layer);
+  const [slidingAway] = useDebounce(visible || underSheet, duration.normal);
+  // KeyboardAvoidingView knows nothing of a keyboard that was up before it.
+  useEffect(() => {
+    if (visible) Keyboard.dismiss();
+  }, [visible]);
   if (!visible && !slidingAway) return null;
 
   return (
