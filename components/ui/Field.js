@@ -4,8 +4,10 @@ import { color, radius, size, space } from '../../lib/theme/tokens';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export function FieldMessage({ error, hint }) {
+  useAnnouncement(error);
   if (!error && !hint) return null;
   return (
     <Row gap="xs" role={error ? 'alert' : undefined}>

@@ -6,6 +6,7 @@ import { radius, space, tint } from '../../lib/theme/tokens';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 /** A tinted panel that says what is going on. `children`, such as a button, go under the words. */
 export function Notice({ icon = Info, tone = 'link', title, message, children, ...props }) {
@@ -23,7 +24,9 @@ export function Notice({ icon = Info, tone = 'link', title, message, children, .
 
 /** Why a write failed, beside its button. Draws nothing without an error. */
 export function ErrorNotice({ error, ...props }) {
-  return error ? <Notice role="alert" icon={CircleAlert} tone="bad" message={explain(error)} {...props} /> : null;
+  const message = error && explain(error);
+  useAnnouncement(message);
+  return error ? <Notice role="alert" icon={CircleAlert} tone="bad" message={message} {...props} /> : null;
 }
 
 const styles = StyleSheet.create({ panel: { padding: space.m, borderRadius: radius.control } });

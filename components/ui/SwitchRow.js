@@ -9,7 +9,8 @@ export function SwitchRow({ value, onChange, disabled, ...row }) {
   return (
     <IconRow style={groupedRow} {...row}>
       <Switch
-        aria-label={row.title}
+        // A phone's Switch ignores `aria-label`.
+        accessibilityLabel={row.title}
         value={value}
         onValueChange={onChange}
         disabled={disabled}
