@@ -7,6 +7,7 @@ import { checkCode, sendCode } from '../../lib/account/authRepository';
 import { codeSchema } from '../../lib/account/schemas';
 import { useCountdown } from '../../lib/account/useCountdown';
 import { toast } from '../../lib/feedback/toast';
+import { useAndroidBack } from '../../lib/feedback/useAndroidBack';
 import { font, space } from '../../lib/theme/tokens';
 import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormTextField';
@@ -22,6 +23,7 @@ const SHORTEST_CODE = 6;
 
 export function CodeStep({ email, onChangeEmail }) {
   const { t, i18n } = useTranslation();
+  useAndroidBack(onChangeEmail);
   const [secondsLeft, restartCountdown] = useCountdown(RESEND_SECONDS);
   const form = useForm({ resolver: zodResolver(codeSchema), defaultValues: { code: '' } });
   const checking = useMutation({ mutationFn: (code) => checkCode(email, code) });
