@@ -9,6 +9,8 @@ export function startCrashReports() {
     sendDefaultPii: false,
     attachScreenshot: false,
     attachViewHierarchy: false,
+    // iOS notes every request's address, a signed picture's included, and sends a native crash without `beforeSend`.
+    enableNetworkBreadcrumbs: false,
     beforeSend: scrub,
     // The console's arguments can be anything at all.
     beforeBreadcrumb: (breadcrumb) => (breadcrumb.category === 'console' ? null : scrub(breadcrumb)),
