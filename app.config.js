@@ -11,12 +11,14 @@ const PERMISSION_TEXTS = {
       'Lampion accède aux photos que vous choisissez pour un profil, un événement ou un message.',
     NSLocationWhenInUseUsageDescription: 'Lampion utilise votre position pour trouver des événements autour de vous.',
     NSCalendarsUsageDescription: 'Lampion ajoute à votre agenda les événements que vous choisissez.',
+    NSCalendarsFullAccessUsageDescription: 'Lampion ajoute à votre agenda les événements que vous choisissez.',
   },
   en: {
     NSCameraUsageDescription: 'Lampion uses the camera to scan tickets and to verify your identity.',
     NSPhotoLibraryUsageDescription: 'Lampion reads the photos that you pick for a profile, an event or a message.',
     NSLocationWhenInUseUsageDescription: 'Lampion uses your position to find events around you.',
     NSCalendarsUsageDescription: 'Lampion adds the events that you choose to your calendar.',
+    NSCalendarsFullAccessUsageDescription: 'Lampion adds the events that you choose to your calendar.',
   },
 };
 
@@ -40,6 +42,7 @@ export default {
   },
   android: {
     package: APP_ID,
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     // The session and the tickets must not travel to another phone in a backup.
     allowBackup: false,
     adaptiveIcon: {
@@ -47,7 +50,9 @@ export default {
       monochromeImage: './assets/brand/monochrome-icon.png',
       backgroundColor: PAGE,
     },
+    // WRITE_EXTERNAL_STORAGE stays: up to Android 9, the image picker takes no photo without it.
     blockedPermissions: [
+      'RECEIVE_BOOT_COMPLETED',
       'RECORD_AUDIO',
       'WRITE_SETTINGS',
       'SYSTEM_ALERT_WINDOW',
@@ -90,5 +95,5 @@ export default {
     // Uploads source maps, which fails a build that has no Sentry project.
     ...(process.env.SENTRY_PROJECT ? ['@sentry/react-native'] : []),
   ],
-  extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
+  extra: { eas: { projectId: process.env.EAS_PROJECT_ID }, lacksAndroidMapsKey: !process.env.ANDROID_MAPS_KEY },
 };
