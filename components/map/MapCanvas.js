@@ -1,7 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet } from 'react-native';
 import NativeMap, { Marker } from 'react-native-maps';
+import { hasMaps } from '../../lib/map/hasMaps';
 import { color, duration, mapColor } from '../../lib/theme/tokens';
+import { Text } from '../ui/Text';
 import { PIN_HEIGHT } from './Pins';
 
 // For Google's map, on Android. Apple's follows `userInterfaceStyle`.
@@ -28,7 +31,10 @@ const toRegion = ({ north, south, east, west }) => ({
 const CENTRED = { anchor: { x: 0.5, y: 0.5 } };
 const STANDING = { anchor: { x: 0.5, y: 1 }, centerOffset: { x: 0, y: -PIN_HEIGHT / 2 } };
 
-export default function MapCanvas({ area, markers, still, onMove, onPress }) {
+// Google's map keeps a picture of a marker's view, and takes no new one when only its colour changes.
+const keyOf = ({ id, raised }) => (Platform.OS === 'android' && raised ? `${id} raised` : id);
+
+function PhoneMap({ area, markers, still, onMove, onPress }) {
   const map = useRef(null);
   const [firstArea] = useState(area);
 
@@ -64,7 +70,7 @@ export default function MapCanvas({ area, markers, still, onMove, onPress }) {
     >
       {markers.map((marker) => (
         <Marker
-          key={marker.id}
+          key={keyOf(marker)}
           coordinate={toCoordinate(marker.point)}
           accessibilityLabel={marker.label}
           zIndex={marker.raised ? 1 : 0}
@@ -80,3 +86,15 @@ export default function MapCanvas({ area, markers, still, onMove, onPress }) {
     </NativeMap>
   );
 }
+
+export default function MapCanvas(props) {
+  const { t } = useTranslation();
+  if (hasMaps()) return <PhoneMap {...props} />;
+  return (
+    <Text variant="label" tone="secondary" centred style={styles.absent}>
+      {t('map.unavailable')}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ absent: { margin: 'auto' } });

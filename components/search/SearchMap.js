@@ -47,6 +47,7 @@ export function SearchMap({ request }) {
       label: format.eventCount(cluster.count),
       view: <CountBubble count={format.cappedCount(cluster.count)} selected={id === raisedId} />,
       centred: true,
+      raised: id === raisedId,
       onPress: () => (isOneSpot(cluster) ? raise(id) : area.goTo(widened(cluster))),
     };
   });

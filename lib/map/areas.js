@@ -19,4 +19,7 @@ export function widened({ north, south, east, west }) {
   return { north: north + margin, south: south - margin, east: east + margin, west: west - margin };
 }
 
+export const isSameArea = (one, other) =>
+  ['north', 'south', 'east', 'west'].every((side) => one?.[side] === other?.[side]);
+
 export const isOneSpot = ({ north, south, east, west }) => north === south && east === west;

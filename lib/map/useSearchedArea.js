@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useMyPlace, usePoint } from '../location/usePlace';
-import { areaAround, holds, MAINLAND } from './areas';
+import { areaAround, holds, isSameArea, MAINLAND } from './areas';
 
 const OVERSEAS_KM = 60;
 
@@ -20,7 +20,8 @@ export function useSearchedArea({ lat, lng, radiusKm }) {
   return {
     frame: view.frame,
     searched: view.searched,
-    hasMoved: view.shown !== view.searched,
+    // A phone's map reports its first area twice.
+    hasMoved: !isSameArea(view.shown, view.searched),
     goTo: (frame) => setView({ circle, frame }),
     onMove: (shown) => setView((last) => ({ searched: shown, ...last, shown })),
     searchShown: () => setView({ ...view, searched: view.shown }),
