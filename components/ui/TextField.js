@@ -6,7 +6,8 @@ export function TextField({ label, note, hint, error, limit, style, ...input }) 
   const counter = limit && `${[...(input.value ?? '')].length} / ${limit}`;
   return (
     <Field label={label} note={counter ?? note} hint={hint} error={error} style={style}>
-      <Input label={label} invalid={Boolean(error)} {...input} />
+      {/* iOS lifts a field of several lines above the keyboard only if it grows instead of scrolling. */}
+      <Input label={label} invalid={Boolean(error)} scrollEnabled={!input.multiline} {...input} />
     </Field>
   );
 }

@@ -18,7 +18,7 @@ import { FieldPair } from './FieldPair';
 import { ThemeSheet } from './ThemeSheet';
 
 // A phone's field grows with its text by itself.
-const GROWING = { maxHeight: 320, ...Platform.select({ web: { fieldSizing: 'content' } }) };
+const GROWING = Platform.select({ web: { maxHeight: 320, fieldSizing: 'content' } });
 
 function ThemeField() {
   const { t } = useTranslation();
