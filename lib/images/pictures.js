@@ -15,14 +15,24 @@ export async function pickPicture({ camera } = {}) {
   return assets?.[0] ?? null;
 }
 
+// A photo takes tens of megabytes once decoded, which a phone cannot leave waiting for the garbage collector.
+async function withRendered(context, read) {
+  const image = await context.renderAsync().catch(unreadable);
+  try {
+    return await read(image);
+  } finally {
+    context.release();
+    image.release();
+  }
+}
+
 /** Draws a picture again as an upright JPEG, which leaves its metadata behind: a GPS tag would give away a home. */
 export async function redrawPicture({ uri }, { maxEdge, aspect }) {
-  const upright = await ImageManipulator.manipulate(uri).renderAsync().catch(unreadable);
+  const upright = await withRendered(ImageManipulator.manipulate(uri), ({ width, height }) => ({ width, height }));
   const crop = centredCrop(upright, aspect ?? upright.width / upright.height);
   const scale = Math.min(1, maxEdge / Math.max(crop.width, crop.height));
-  const drawn = await ImageManipulator.manipulate(uri)
+  const fitted = ImageManipulator.manipulate(uri)
     .crop(crop)
-    .resize({ width: Math.ceil(crop.width * scale), height: Math.ceil(crop.height * scale) })
-    .renderAsync();
-  return drawn.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
+    .resize({ width: Math.ceil(crop.width * scale), height: Math.ceil(crop.height * scale) });
+  return withRendered(fitted, (image) => image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 }));
 }
