@@ -3,7 +3,6 @@ import { existsSync } from 'node:fs';
 import { appSettings, spawnExpo } from './local/expo.js';
 import { devInstance } from './local/instances.js';
 import { startLocalBackend } from './local/localBackend.js';
-import { openToNetwork } from './local/network.js';
 
 const forPhone = process.argv.includes('--phone');
 const expoOptions = process.argv.slice(2).filter((option) => option !== '--phone');
@@ -20,9 +19,9 @@ async function runExpo(settings) {
 }
 
 async function runOnLocalBackend() {
-  const local = await startLocalBackend();
+  const local = await startLocalBackend({ forPhone });
   try {
-    await runExpo(appSettings(forPhone ? await openToNetwork(local.backend) : local.backend));
+    await runExpo(appSettings(local.backend));
   } finally {
     await local.stop();
   }

@@ -17,7 +17,7 @@ export async function startFakes(instance, backend) {
   const mail = await startMailFake(instance.smtpPort, hostname);
   app.route('/mail', mail.controls);
   app.route('/push', pushFake());
-  app.route('/wallet', walletFake(`http://localhost:${instance.fakesPort}/wallet`));
+  app.route('/wallet', walletFake(`${backend.fakesUrl}/wallet`));
 
   const server = serve({ fetch: app.fetch, port: instance.fakesPort, hostname, overrideGlobalObjects: false });
   await once(server, 'listening');

@@ -1,6 +1,7 @@
 import { startFakes } from '../fakes/server.js';
 import { connectSdk } from './clients.js';
 import { devInstance } from './instances.js';
+import { openToNetwork } from './network.js';
 import { mailedCodes } from './signInCodes.js';
 import { isRunning, startSupabase, stopSupabase } from './stack.js';
 
@@ -24,11 +25,12 @@ function scheduleJobs({ url, serviceKey }) {
 }
 
 /** Everything behind `npm start`: Supabase with the demo, the fake providers, the jobs' schedule and sign-in codes. */
-export async function startLocalBackend() {
+export async function startLocalBackend({ forPhone }) {
   console.log('Starting the local Supabase…');
   const wasRunning = await isRunning(devInstance);
   const backend = await startSupabase(devInstance);
-  const stopFakes = await startFakes(devInstance, backend);
+  const fromApp = forPhone ? await openToNetwork(backend) : backend;
+  const stopFakes = await startFakes(devInstance, { ...backend, fakesUrl: fromApp.fakesUrl });
   const timers = [await printCodesAsTheyArrive(backend), scheduleJobs(backend)];
   console.log(
     `Supabase answers at ${backend.url}. Sign in with any e-mail, or one from dev/README.md: its code appears here.`,
@@ -39,5 +41,5 @@ export async function startLocalBackend() {
     await stopFakes();
     if (!wasRunning) await stopSupabase(devInstance);
   }
-  return { backend, stop };
+  return { backend: fromApp, stop };
 }
