@@ -1,6 +1,6 @@
 import { lazy, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { ClockGrid } from './ClockGrid';
 import { Sheet } from './Sheet';
 
@@ -14,15 +14,16 @@ const thenClose = (onPick, onClose) => (value) => {
 /** Days are written YYYY-MM-DD. */
 export function DatePicker({ title, visible, value, min, onPick, onClose }) {
   const { t } = useTranslation();
-  return (
-    <Sheet title={title ?? t('common.picker.date')} visible={visible} onClose={onClose}>
-      <View style={styles.month}>
-        <Suspense>
-          <MonthCalendar value={value} min={min} onPick={thenClose(onPick, onClose)} />
-        </Suspense>
-      </View>
-    </Sheet>
+  const month = (
+    <View style={styles.month}>
+      <Suspense>
+        <MonthCalendar value={value} min={min} onPick={thenClose(onPick, onClose)} />
+      </Suspense>
+    </View>
   );
+  // The calendar's years are a FlatList, which a phone does not allow inside the sheet's scrolling part.
+  const content = Platform.OS === 'web' ? { children: month } : { top: month };
+  return <Sheet title={title ?? t('common.picker.date')} visible={visible} onClose={onClose} {...content} />;
 }
 
 /** Times are written HH:MM. */

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { color, size, space, type } from '../../lib/theme/tokens';
 import { fieldBox } from './Field';
 import { Icon } from './Icon';
@@ -14,7 +14,10 @@ export function Input({ label, icon, trailing, invalid, onFocus, onBlur, style, 
         aria-label={label}
         aria-invalid={invalid}
         placeholderTextColor={color.secondary}
-        selectionColor={color.link}
+        // Android paints this behind selected text as it is, where iOS thins it.
+        selectionColor={Platform.OS === 'android' ? color.secondaryOnLight : color.link}
+        selectionHandleColor={color.link}
+        cursorColor={color.link}
         keyboardAppearance="dark"
         maxFontSizeMultiplier={2}
         style={[styles.input, props.multiline && styles.multiline, inputStyle]}

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { space } from '../../lib/theme/tokens';
 import { Button } from './Button';
 import { useBottomClearance, useGutter } from './frame';
@@ -52,6 +52,8 @@ export function List({ query, items, renderItem, header, footer, empty, placehol
       refreshControl={useRefresh(query.refetch).refreshControl}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      // A browser would also leave the field when new results scroll the list to its top.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       contentContainerStyle={padding}
       {...props}
     />
