@@ -3,9 +3,10 @@
 
 create function private.holds_ticket(event uuid, viewer uuid, statuses public.ticket_status[] default '{valid,used}')
 returns boolean
-language sql stable security definer set search_path = '' as $$
-  select exists (select from public.tickets where holder_id = viewer and event_id = event and status = any (statuses))
-$$;
+language plpgsql stable security definer set search_path = '' as $$
+begin
+  return exists (select from public.tickets where holder_id = viewer and event_id = event and status = any (statuses));
+end $$;
 
 create function private.holds_invitation(event uuid, viewer uuid) returns boolean
 language sql stable as $$
@@ -77,10 +78,12 @@ language sql stable as $$
 $$;
 
 create function private.seats_held_by(viewer uuid, event uuid) returns int
-language sql stable as $$
-  select coalesce(sum(quantity), 0)::int from public.orders
-  where event_id = event and user_id = viewer and status = 'pending' and created_at > now() - private.hold_duration()
-$$;
+language plpgsql stable as $$
+begin
+  return (
+    select coalesce(sum(quantity), 0) from public.orders
+    where event_id = event and user_id = viewer and status = 'pending' and created_at > now() - private.hold_duration());
+end $$;
 
 -- Why this person cannot book this event now, or null if they can. Verification comes last,
 -- so that nobody is sent to show their ID for an event that would refuse them anyway.
