@@ -9,6 +9,11 @@ config.cacheVersion = JSON.stringify(
     .sort(),
 );
 
+// A module then runs when it is first used, rather than before the first screen.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 config.resolver.assetExts.push('wasm', 'woff2');
 config.resolver.blockList = [config.resolver.blockList, /[\\/]\.local[\\/]test[\\/]/].flat();
 

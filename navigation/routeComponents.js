@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { lazy, Suspense } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { onDemand } from '../components/ui/onDemand';
+import { UnloadedScreen } from '../screens/UnloadedScreen';
 import { MembersOnly } from './MembersOnly';
 import { ALL_ROUTES } from './routes';
 
@@ -8,21 +9,23 @@ function Page({ children }) {
   return <View style={[styles.page, !useIsFocused() && styles.covered]}>{children}</View>;
 }
 
-function componentFor({ name, component, load, access }) {
-  const Content = component ?? lazy(load);
+export const screens = Object.fromEntries(
+  ALL_ROUTES.map(({ name, component, load }) => [name, component ?? onDemand(load, UnloadedScreen)]),
+);
+
+function componentFor({ name, access }) {
+  const Content = screens[name];
   return function Route(props) {
     const content = <Content {...props} />;
     return (
       <Page>
-        <Suspense>
-          {access ? (
-            <MembersOnly routeName={name} staff={access === 'staff'}>
-              {content}
-            </MembersOnly>
-          ) : (
-            content
-          )}
-        </Suspense>
+        {access ? (
+          <MembersOnly routeName={name} staff={access === 'staff'}>
+            {content}
+          </MembersOnly>
+        ) : (
+          content
+        )}
       </Page>
     );
   };

@@ -16,7 +16,7 @@ import { ProfileFields } from './ProfileFields';
 const BLANK = { name: '', birthDate: '', town: null, photo: null };
 const isAboutAge = (error) => ['under_age', 'birth_date_invalid'].includes(error?.code);
 
-export function ProfileStep({ onSignedOut }) {
+export function ProfileStep({ onSettingUp, onSignedOut }) {
   const { t, i18n } = useTranslation();
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(newProfileSchema),
@@ -24,11 +24,16 @@ export function ProfileStep({ onSignedOut }) {
   });
   const saving = useMutation({
     mutationFn: (values) => createProfile({ ...values, language: i18n.language }),
-    onSuccess: showProfile,
+    onMutate: () => onSettingUp(true),
+    onSuccess(profile) {
+      showProfile(profile);
+      onSettingUp(false);
+    },
     onError: (error) => isAboutAge(error) && setError('birthDate', { message: error.code }, { shouldFocus: true }),
   });
 
   function giveUp() {
+    onSettingUp(false);
     onSignedOut();
     signOut();
   }

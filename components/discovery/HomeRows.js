@@ -1,4 +1,5 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasStarted } from '../../lib/events/eventState';
 import { DEFAULT_RADIUS_KM } from '../../lib/search/criteria';
@@ -15,22 +16,14 @@ import { ThemeGrid } from './ThemeGrid';
 // A saved Home can be days old.
 const stillAhead = (events = []) => events.filter((event) => !hasStarted(event));
 
-export function HomeRows({ home: { themes, nearby, ...rows }, onSearch, onChangePlace }) {
+function LowerRows({ home: { themes, nearby, ...rows }, onSearch, onChangePlace }) {
   const { t } = useTranslation();
   const word = (key, values) => t(`discovery.home.${key}`, values);
   const seeAll = (criteria) => ({ label: t('common.seeAll'), onPress: () => onSearch(criteria) });
   const widened = (km) =>
     nearby && km !== DEFAULT_RADIUS_KM && word(km ? 'widenedTo' : 'widenedToFrance', { km, from: DEFAULT_RADIUS_KM });
-  const featured = stillAhead(rows.featured);
   return (
     <>
-      {featured.length > 0 && (
-        <Section title={word('featured')}>
-          <Shelf items={featured} cardWidth={FEATURED_CARD_WIDTH} width="grid">
-            {(event, width) => <FeaturedCard event={event} width={width} />}
-          </Shelf>
-        </Section>
-      )}
       <Invitations />
       <ThemeGrid themes={themes} />
       {nearby ? (
@@ -52,6 +45,25 @@ export function HomeRows({ home: { themes, nearby, ...rows }, onSearch, onChange
         action={seeAll({ when: 'weekend', radiusKm: rows.weekendRadiusKm })}
       />
       <HostInvitation />
+    </>
+  );
+}
+
+export function HomeRows(props) {
+  const { t } = useTranslation();
+  const featured = stillAhead(props.home.featured);
+  // The first cards are painted before the thirty below them are built.
+  const isPainted = useDeferredValue(true, false);
+  return (
+    <>
+      {featured.length > 0 && (
+        <Section title={t('discovery.home.featured')}>
+          <Shelf items={isPainted ? featured : featured.slice(0, 3)} cardWidth={FEATURED_CARD_WIDTH} width="grid">
+            {(event, width) => <FeaturedCard event={event} width={width} />}
+          </Shelf>
+        </Section>
+      )}
+      {isPainted && <LowerRows {...props} />}
     </>
   );
 }

@@ -10,7 +10,7 @@ import { size } from '../../lib/theme/tokens';
 import { whyNotBookable } from '../../lib/tickets/booking';
 import { liveTickets } from '../../lib/tickets/orderState';
 import { useStoredOrders } from '../../lib/tickets/storedTickets';
-import { usePaymentsClosed } from '../../lib/tickets/useProviders';
+import { usePaymentsClosed } from '../../lib/payments/useProviders';
 import { useStartBooking } from '../../lib/tickets/useStartBooking';
 import { toTab } from '../../navigation/toTab';
 import { SeatsLeft } from '../events/SeatsLeft';
@@ -58,7 +58,7 @@ export function BookingBar({ event, isOwn }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { start, starting } = useStartBooking(event.id);
-  const paymentsClosed = usePaymentsClosed(event);
+  const paymentsClosed = usePaymentsClosed() && event.priceCents > 0;
   const refusal = whyNotBookable(event) ?? (paymentsClosed ? 'payments_closed' : null);
 
   function action() {

@@ -1,4 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -6,13 +7,16 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../lib/account/useAccount';
+import { useAsMember } from '../../lib/account/useAsMember';
 import { fullAddress } from '../../lib/events/address';
-import { statusOf } from '../../lib/events/eventState';
+import { isOn } from '../../lib/events/eventState';
 import { useFormat } from '../../lib/format/useFormat';
 import { color } from '../../lib/theme/tokens';
 import { townLabel } from '../../lib/towns/townLabel';
 import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
 import { IconRow } from '../ui/IconRow';
+import { Touchable } from '../ui/Touchable';
 
 const NO_UPPER_AGE = 99;
 
@@ -22,6 +26,18 @@ export function TimeFact({ event, children }) {
     <IconRow icon={CalendarDays} title={format.friendlyStart(event)} detail={format.end(event)}>
       {children}
     </IconRow>
+  );
+}
+
+function SignInForAddress({ town }) {
+  const { t } = useTranslation();
+  const asMember = useAsMember();
+  return (
+    <Touchable hitSlop={4} onPress={() => asMember(() => {})}>
+      <IconRow icon={MapPin} title={town} detail={t('event.signInForAddress')}>
+        <Icon icon={ChevronRight} size={18} tone="secondary" />
+      </IconRow>
+    </Touchable>
   );
 }
 
@@ -38,10 +54,9 @@ export function PlaceFact({ event, children }) {
       </IconRow>
     );
   }
-  if (statusOf(event) !== 'published' || !event.town) return <IconRow icon={MapPin} title={town} />;
-  if (event.visibility === 'public') {
-    return <IconRow icon={MapPin} title={town} detail={!isMember && t('event.signInForAddress')} />;
-  }
+  const isPublic = event.visibility === 'public';
+  if (!isOn(event) || !event.town || (isPublic && isMember)) return <IconRow icon={MapPin} title={town} />;
+  if (isPublic) return <SignInForAddress town={town} />;
   return (
     <Card padding="m" style={styles.locked}>
       <IconRow icon={LockKeyhole} title={t('event.addressHidden', { town })} detail={t('event.addressWithTicket')} />

@@ -1,7 +1,8 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { useTranslation } from 'react-i18next';
-import { usePaymentsClosed, usePayoutAccount } from '../../lib/hosting/usePayoutAccount';
+import { usePayoutAccount } from '../../lib/hosting/usePayoutAccount';
+import { usePaymentsClosed } from '../../lib/payments/useProviders';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconRow } from '../ui/IconRow';

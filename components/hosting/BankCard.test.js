@@ -3,7 +3,8 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Provider } from 'react-redux';
 import { queryClient } from '../../lib/cache/queryClient';
-import { fetchOnboardingUrl, fetchPaymentsOpen, fetchPayoutStatus } from '../../lib/hosting/hostingRepository';
+import { fetchOnboardingUrl, fetchPayoutStatus } from '../../lib/hosting/hostingRepository';
+import { fetchIsOpen } from '../../lib/payments/providersRepository';
 import { store } from '../../lib/store/store';
 import { BankCard } from './BankCard';
 
@@ -12,9 +13,10 @@ jest.mock('../../lib/backend/requests', () => ({}));
 jest.mock('../../lib/account/session', () => ({}));
 jest.mock('../../lib/crashReports/crashReports', () => ({}));
 jest.mock('../../lib/hosting/hostingRepository');
+jest.mock('../../lib/payments/providersRepository');
 
 function showBankCard({ paymentsOpen }) {
-  fetchPaymentsOpen.mockResolvedValue(paymentsOpen);
+  fetchIsOpen.mockResolvedValue(paymentsOpen);
   fetchPayoutStatus.mockResolvedValue('none');
   queryClient.setQueryData(['account', undefined], { profile: { payoutStatus: 'none' } });
   render(

@@ -1,9 +1,8 @@
-import { lazy, Suspense } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import { mapColor } from '../../lib/theme/tokens';
+import { onDemand } from '../ui/onDemand';
 
-const MapCanvas = lazy(() => import('./MapCanvas'));
+const MapCanvas = onDemand(() => import('./MapCanvas'));
 
 /**
  * A dark map that shows `area`, and moves again whenever that object changes.
@@ -15,12 +14,7 @@ const MapCanvas = lazy(() => import('./MapCanvas'));
 export function MapView({ style, ...props }) {
   return (
     <View aria-hidden={props.still} style={[styles.ground, props.still && styles.still, style]}>
-      {/* A browser that is offline cannot fetch the map's code. The page around it must still show. */}
-      <ErrorBoundary fallback={null}>
-        <Suspense>
-          <MapCanvas {...props} />
-        </Suspense>
-      </ErrorBoundary>
+      <MapCanvas {...props} />
     </View>
   );
 }

@@ -1,10 +1,11 @@
-import { lazy, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { ClockGrid } from './ClockGrid';
+import { ErrorState } from './ErrorState';
+import { onDemand } from './onDemand';
 import { Sheet } from './Sheet';
 
-const MonthCalendar = lazy(() => import('./MonthCalendar'));
+const MonthCalendar = onDemand(() => import('./MonthCalendar'), ErrorState);
 
 const thenClose = (onPick, onClose) => (value) => {
   onPick(value);
@@ -16,9 +17,7 @@ export function DatePicker({ title, visible, value, min, onPick, onClose }) {
   const { t } = useTranslation();
   const month = (
     <View style={styles.month}>
-      <Suspense>
-        <MonthCalendar value={value} min={min} onPick={thenClose(onPick, onClose)} />
-      </Suspense>
+      <MonthCalendar value={value} min={min} onPick={thenClose(onPick, onClose)} />
     </View>
   );
   // The calendar's years are a FlatList, which a phone does not allow inside the sheet's scrolling part.

@@ -1,5 +1,6 @@
+import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { lazy, Suspense, useEffect, useId } from 'react';
+import { use, useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useDebounce } from 'use-debounce';
@@ -8,12 +9,12 @@ import { Feedback, useIsCovered, useIsUnderSheet } from './Feedback';
 import { useBottomEdge } from './frame';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
+import { onDemand } from './onDemand';
 import { PinnedBar } from './PinnedBar';
 import { Text } from './Text';
 
 // The panel brings Reanimated and the gesture handler, which the first screen does not need.
-export const loadSheetPanel = () => import('./SheetPanel');
-const SheetPanel = lazy(loadSheetPanel);
+export const SheetPanel = onDemand(() => import('./SheetPanel'));
 
 /**
  * The app's one bottom sheet. It is as high as its content, or `tall`. `children` scroll, between an optional pinned
@@ -31,6 +32,9 @@ export function Sheet({ visible, onClose, title, action, top, footer, tall, chil
   useEffect(() => {
     if (visible) Keyboard.dismiss();
   }, [visible]);
+  // A link or a notification can open another screen underneath.
+  const navigation = use(NavigationContext);
+  useEffect(() => navigation?.addListener('blur', () => visible && onClose()), [navigation, visible, onClose]);
   if (!visible && !slidingAway) return null;
 
   return (
@@ -44,26 +48,25 @@ export function Sheet({ visible, onClose, title, action, top, footer, tall, chil
     >
       <KeyboardAvoidingView behavior="padding" style={styles.window}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-        <Suspense>
-          <SheetPanel open={visible} tall={tall} onDismiss={onClose}>
-            <Row style={styles.heading}>
-              <Text variant="title" maxFontSizeMultiplier={1.4} fill>
-                {title}
-              </Text>
-              {action}
-              <IconButton icon={X} kind="plain" tone="secondary" label={t('common.close')} onPress={onClose} />
-            </Row>
-            {top && <Column style={styles.top}>{top}</Column>}
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.content, { paddingBottom: space.l + (footer ? 0 : bottomEdge) }]}
-            >
-              {children}
-            </ScrollView>
-            {footer ? <PinnedBar>{footer}</PinnedBar> : null}
-          </SheetPanel>
-        </Suspense>
+
+        <SheetPanel open={visible} tall={tall} onDismiss={onClose}>
+          <Row style={styles.heading}>
+            <Text variant="title" maxFontSizeMultiplier={1.4} fill>
+              {title}
+            </Text>
+            {action}
+            <IconButton icon={X} kind="plain" tone="secondary" label={t('common.close')} onPress={onClose} />
+          </Row>
+          {top && <Column style={styles.top}>{top}</Column>}
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: space.l + (footer ? 0 : bottomEdge) }]}
+          >
+            {children}
+          </ScrollView>
+          {footer ? <PinnedBar>{footer}</PinnedBar> : null}
+        </SheetPanel>
       </KeyboardAvoidingView>
       <Feedback layer={layer} />
     </Modal>

@@ -1,9 +1,9 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useSelector } from 'react-redux';
 import { queryClient } from '../cache/queryClient';
 import { selectUser } from '../store/sessionSlice';
 import { currentUserId } from '../store/store';
-import { fetchAccount, updateProfile } from './accountRepository';
+import { fetchAccount } from './accountRepository';
 import { signOut } from './session';
 
 const accountKey = (userId = currentUserId()) => ['account', userId];
@@ -57,5 +57,3 @@ export function patchAccount(change) {
 }
 
 export const showProfile = (profile) => patchAccount(() => ({ profile }));
-
-export const useUpdateProfile = () => useMutation({ mutationFn: updateProfile, onSuccess: showProfile });

@@ -1,7 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { currentAccount, useAccount } from '../account/useAccount';
+import { isPassing } from '../AppError';
 import { useOnline } from '../backend/connection';
+import { updateSavedPages } from '../events/savedPages';
 import { currentUserId } from '../store/store';
 import { queryClient } from './queryClient';
 import { useRefetchOnFocus } from './useRefetchOnFocus';
@@ -10,8 +12,9 @@ import { updateStored, useStored } from './useStored';
 const NOTHING = [];
 
 /**
- * A member's list that must open offline, even if its screen was never visited. It is stored apart from the cache,
- * as `{ stamp, items }`, and fetched again whenever `stampOf(account)` changes. An empty list has an empty stamp.
+ * A member's list of things with an `event`, which must open offline, even if its screen was never visited. It is
+ * stored apart from the cache, as `{ stamp, items }`, and fetched again whenever `stampOf(account)` changes.
+ * An empty list has an empty stamp.
  */
 export function createMirror({ name, fetchItems, stampOf }) {
   const query = {
@@ -20,6 +23,7 @@ export function createMirror({ name, fetchItems, stampOf }) {
       const [owner, account] = [currentUserId(), currentAccount()];
       const items = await fetchItems();
       if (signal.aborted || currentUserId() !== owner) return null;
+      updateSavedPages(items.map(({ event }) => event));
       await updateStored(name, () => ({ stamp: account ? stampOf(account) : null, items }));
       return null;
     },
@@ -38,7 +42,7 @@ export function createMirror({ name, fetchItems, stampOf }) {
     const isEmpty = useAccount(stampOf).data === '';
     const { error, isFetching, refetch } = useRefetchOnFocus(useQuery(query));
     const data = items ?? (isEmpty ? NOTHING : undefined);
-    return { data, error: data ? null : error, isFetching, refetch };
+    return { data, error: data && !isPassing(error) ? null : error, isFetching, refetch };
   }
 
   function useUpkeep() {

@@ -16,15 +16,20 @@ const asSuccess = (query) => ({
   state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
 });
 
-// Without the account, no member's screen would open offline.
-const worth = ({ queryKey, state }) => (queryKey[0] === 'account' ? Number.MAX_SAFE_INTEGER : state.dataUpdatedAt);
+// The latest of each of these outranks everything: an offline launch needs them.
+const ESSENTIAL = ['account', 'themes', 'home'];
+
+function byWorth(queries) {
+  const latestFirst = [...queries].sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);
+  const essential = ESSENTIAL.flatMap((name) => latestFirst.find(({ queryKey }) => queryKey[0] === name) ?? []);
+  return [...new Set([...essential, ...latestFirst])];
+}
 
 /** The most recently fetched queries that fit on the phone. */
 export function trimCache(queries) {
   let room = CACHE_CHARACTERS;
-  return queries
+  return byWorth(queries)
     .map((query) => asSuccess(firstPagesOf(query)))
-    .sort((first, second) => worth(second) - worth(first))
     .filter((query) => {
       const { length } = JSON.stringify(query);
       if (length > room) return false;

@@ -13,11 +13,19 @@ async function fetchHomeAndKeepThemes(point, options) {
   return home;
 }
 
+function latestHome() {
+  const homes = queryClient.getQueryCache().findAll({ queryKey: ['home'] });
+  return homes.sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)[0]?.state.data;
+}
+
 export function useHome(place) {
   const point = usePoint(place);
   const home = useQuery({
     queryKey: ['home', point],
     queryFn: ({ signal }) => fetchHomeAndKeepThemes(point, { signal }),
+    // The device has moved: its last Home stays up until the new one comes.
+    initialData: () => (place?.here ? latestHome() : undefined),
+    initialDataUpdatedAt: 1,
     enabled: place !== undefined,
     meta: { persist: true },
   });

@@ -2,7 +2,6 @@ import { invoke, rpc } from '../backend/requests';
 
 export const startHosting = (details) => invoke('hosting/start', details);
 
-export const fetchPaymentsOpen = async () => (await invoke('payments/availability')).open;
 export const fetchOnboardingUrl = async (returnTo) => (await invoke('payments/onboard', { returnTo })).url;
 export const fetchPayoutStatus = async () => (await invoke('payments/account')).payoutStatus;
 

@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { patchAccount, useProfile } from '../account/useAccount';
-import { fetchPaymentsOpen, fetchPayoutStatus } from './hostingRepository';
+import { fetchPayoutStatus } from './hostingRepository';
 import { onboardOrganiser } from './onboardOrganiser';
 
 const RECHECK_MS = 15_000;
@@ -10,10 +10,6 @@ async function askProvider() {
   patchAccount(({ profile }) => ({ profile: { ...profile, payoutStatus } }));
   return payoutStatus;
 }
-
-/** True only once the server has said that it has no payment provider. */
-export const usePaymentsClosed = () =>
-  useQuery({ queryKey: ['paymentsOpen'], queryFn: fetchPaymentsOpen, staleTime: Infinity }).data === false;
 
 /** The bank account's status, asked of the provider on opening, on coming back, and while it is pending. */
 export function usePayoutAccount() {

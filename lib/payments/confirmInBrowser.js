@@ -1,4 +1,5 @@
 import { openAuthSessionAsync } from 'expo-web-browser';
+import { BACK_FROM_PAYMENT } from '../../supabase/functions/_shared/rules/appLinks';
 import { AppError } from '../AppError';
 
 /**
@@ -8,8 +9,9 @@ import { AppError } from '../AppError';
  * `'closed'` or to `'timeout'`. In every case it is the server that finds out whether money moved.
  */
 export async function confirmInBrowser({ pageUrl }) {
-  await openAuthSessionAsync(pageUrl, null, { preferEphemeralSession: true }).catch((cause) => {
+  await openAuthSessionAsync(pageUrl, BACK_FROM_PAYMENT, { preferEphemeralSession: true }).catch((cause) => {
     throw new AppError('payment_page_blocked', { cause });
   });
+  // A page also leads back from its Cancel button. Taken as closed, a payment that went through still stands.
   return 'closed';
 }

@@ -1,10 +1,13 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useLayoutEffect, useRef } from 'react';
 import { useSelector } from 'react-redux';
+import { useStored } from '../cache/useStored';
+import { toastError } from '../feedback/toast';
+import { askForPosition } from '../location/position';
 import { usePoint } from '../location/usePlace';
 import { searchChanged, searchStarted, selectSearch } from '../store/searchSlice';
 import { store } from '../store/store';
-import { toRequest } from './criteria';
+import { loosened, toRequest } from './criteria';
 import { fromParams, searchId, toParams } from './searchParams';
 
 export const useSearch = () => useSelector(selectSearch);
@@ -12,6 +15,17 @@ export const changeSearch = (change) => store.dispatch(searchChanged(change));
 export const startSearch = (criteria) => store.dispatch(searchStarted(criteria));
 
 export const useRequest = (search) => toRequest(search, usePoint(search.place));
+
+/** A link or a saved search can say "near me" on a device whose position is unknown. It is asked for, or dropped. */
+export function useSearchPosition({ place }) {
+  const isMissing = useStored('position') === null && Boolean(place?.here);
+  useEffect(() => {
+    if (!isMissing) return;
+    askForPosition()
+      .catch(toastError)
+      .then((position) => position || changeSearch(loosened('radius')));
+  }, [isMissing]);
+}
 
 let opening = null;
 

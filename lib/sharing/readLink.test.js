@@ -4,7 +4,11 @@ import { routeInText } from './readLink';
 test('an invitation is found in a message, whatever a messenger adds around it', () => {
   const parts = [
     fc.constantFrom('', 'Viens ! ', '(', '« ', '\n'),
-    fc.constantFrom('https://lampion.example/i/', 'lampion://i/', 'lampion.example/i/'),
+    fc.constantFrom(
+      'https://lampion.example/i/',
+      'lampion://i/',
+      'https://redirect.example/?u=https%3A%2F%2Flampion.example%2Fi%2F',
+    ),
     fc.stringMatching(/^[0-9a-f]{32}$/),
     fc.constantFrom('', '.', ').', ' à samedi', '?fbclid=IwAR2x', '/', '…', '_', '\u200b', '#top'),
   ];

@@ -1,5 +1,7 @@
+import { randomUUID } from 'expo-crypto';
 import { AppError } from '../AppError';
 import { abandonOrder, createOrder, createPayment, settleOrder } from './ticketsRepository';
+import { rememberPurchase, unfinishedPurchaseOf } from './unfinishedPurchase';
 
 const POLLS = 15;
 const POLL_EVERY_MS = 2000;
@@ -22,9 +24,18 @@ async function pay({ id, amountCents }, title, confirm) {
   });
 }
 
-/** Resolves to the order as it ends. A `resumed` attempt may already have been paid for, so that is asked first. */
-export async function buyTickets(event, { quantity, requestId, resumed }, confirm) {
-  let order = await createOrder({ eventId: event.id, quantity, requestId, expectedPriceCents: event.priceCents });
-  if (order.status === 'pending' && resumed) order = await settleOrder(order.id);
-  return order.status === 'pending' ? pay(order, event.title, confirm) : order;
+/** Resolves to the order as it ends. An attempt whose end was never seen may have been paid, so that is asked first. */
+export async function buyTickets(event, quantity, confirm) {
+  const unfinished = await unfinishedPurchaseOf(event.id);
+  const earlier = unfinished?.orderId && (await settleOrder(unfinished.orderId));
+  if (earlier?.status === 'paid') return earlier;
+
+  const repeats = unfinished?.quantity === quantity && (!earlier || earlier.status === 'pending');
+  const attempt = { eventId: event.id, quantity, requestId: repeats ? unfinished.requestId : randomUUID() };
+  if (!earlier) await rememberPurchase(attempt);
+  const order = await createOrder({ ...attempt, expectedPriceCents: event.priceCents });
+  if (order.status !== 'pending') return order;
+
+  await rememberPurchase({ ...attempt, orderId: order.id });
+  return pay(order, event.title, confirm);
 }

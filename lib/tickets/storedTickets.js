@@ -1,5 +1,4 @@
 import { createMirror } from '../cache/mirror';
-import { queryClient } from '../cache/queryClient';
 import { fetchOrders, settleOrder } from './ticketsRepository';
 
 // The app may have been closed in the middle of a payment.
@@ -11,20 +10,6 @@ async function fetchSettledOrders() {
   return fetchOrders();
 }
 
-// A refund takes the address out of the pages that were saved while the ticket stood.
-function forgetLostAddresses(orders) {
-  const lost = new Set(orders.filter(({ event }) => !event.venue).map(({ eventId }) => eventId));
-  queryClient.setQueriesData(
-    { predicate: ({ state: { data } }) => Boolean(data?.venue) && lost.has(data.id) },
-    (event) => ({
-      ...event,
-      venue: null,
-      holdsTicket: false,
-    }),
-  );
-  return orders;
-}
-
 export const {
   refresh: refreshOrders,
   useItems: useStoredOrders,
@@ -32,6 +17,6 @@ export const {
   useUpkeep: useTicketsUpkeep,
 } = createMirror({
   name: 'tickets',
-  fetchItems: () => fetchSettledOrders().then(forgetLostAddresses),
+  fetchItems: fetchSettledOrders,
   stampOf: (account) => account.ticketsStamp ?? '',
 });

@@ -30,7 +30,9 @@ export default function WelcomeScreen({ navigation }) {
     interrupted?.();
   });
 
-  const isMember = Boolean(profile.data);
+  // The profile exists before its photo is sent, and the form must stay until both are done.
+  const [settingUp, setSettingUp] = useState(false);
+  const isMember = Boolean(profile.data) && !settingUp;
   useEffect(() => {
     if (isMember) finish();
   }, [isMember]);
@@ -48,7 +50,7 @@ export default function WelcomeScreen({ navigation }) {
       />
     );
   }
-  if (profile.data === null) return <ProfileStep onSignedOut={changeEmail} />;
+  if (profile.data === null || settingUp) return <ProfileStep onSettingUp={setSettingUp} onSignedOut={changeEmail} />;
   return (
     <Screen title={t('account.signIn')} leave="close" onLeave={leave}>
       <QueryState query={profile}>{() => null}</QueryState>

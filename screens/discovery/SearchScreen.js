@@ -20,7 +20,7 @@ import { Text } from '../../components/ui/Text';
 import { useFormat } from '../../lib/format/useFormat';
 import { activeFilters } from '../../lib/search/criteria';
 import { useResults } from '../../lib/search/useResults';
-import { searchOpening, useRequest, useSearch, useSearchAddress } from '../../lib/search/useSearch';
+import { searchOpening, useRequest, useSearch, useSearchAddress, useSearchPosition } from '../../lib/search/useSearch';
 import { space } from '../../lib/theme/tokens';
 
 export default function SearchScreen() {
@@ -28,6 +28,7 @@ export default function SearchScreen() {
   const format = useFormat();
   useSearchAddress();
   const search = useSearch();
+  useSearchPosition(search);
   const request = useRequest(search);
   const results = useResults(request, { placeholderData: keepPreviousData });
   const [view, setView] = useState('list');

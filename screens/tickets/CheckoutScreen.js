@@ -16,25 +16,30 @@ import { useCheckout } from '../../lib/tickets/useCheckout';
 function Checkout({ event, navigation }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'tickets.checkout' });
   const format = useFormat();
-  const [wanted, setWanted] = useState(1);
+  const [wanted, setWanted] = useState(null);
   const { buy, buying, error } = useCheckout(event, (order) => {
     navigation.replace('Ticket', { orderId: order.id });
     offerPush();
   });
 
   const max = maxQuantity(event);
-  const quantity = buying ?? Math.max(1, Math.min(wanted, max));
+  const quantity = buying ?? Math.max(1, Math.min(wanted ?? event.heldSeats ?? 1, max));
   const refusal = buying ? null : whyNotBookable(event);
   const action = event.priceCents
     ? { icon: Lock, label: t('pay', { amount: format.money(event.priceCents * quantity) }) }
     : { label: t('getFree', { count: quantity }) };
+  function pay() {
+    setWanted(quantity);
+    buy(quantity);
+  }
+
   const footer = (
     <>
       <ErrorNotice error={refusal ?? error} />
       {event.bookingRefusal === 'verification_required' ? (
         <Button label={t('verifyFirst')} onPress={() => navigation.replace('VerifyIdentity', { eventId: event.id })} />
       ) : (
-        !refusal && <Button {...action} busy={Boolean(buying)} onPress={() => buy(quantity)} />
+        !refusal && <Button {...action} busy={Boolean(buying)} onPress={pay} />
       )}
     </>
   );

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TicketLinks } from '../../components/tickets/TicketLinks';
 import { TicketPager } from '../../components/tickets/TicketPager';
@@ -8,13 +8,14 @@ import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { useIsNarrow } from '../../components/ui/frame';
 import { Notice } from '../../components/ui/Notice';
-import { Bone, Placeholder } from '../../components/ui/Placeholder';
+import { Bone } from '../../components/ui/Placeholder';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import { Tag } from '../../components/ui/Tag';
 import { isOn } from '../../lib/events/eventState';
 import { useOrders } from '../../lib/tickets/storedTickets';
-import { useHasWallet } from '../../lib/tickets/useProviders';
+import { useHasWallet } from '../../lib/payments/useProviders';
+import { noteTicketsSeen } from '../../lib/tickets/unfinishedPurchase';
 import { useScannableScreen } from '../../lib/tickets/useScannableScreen';
 import { useAddToWallet } from '../../lib/tickets/useTicketActions';
 import { toTab } from '../../navigation/toTab';
@@ -27,6 +28,7 @@ function Tickets({ order }) {
   const wallet = useAddToWallet();
   const isNarrow = useIsNarrow();
   useScannableScreen();
+  useEffect(() => void noteTicketsSeen(order.id), [order.id]);
 
   const ticket = order.tickets[index];
   const total = order.tickets.length;
@@ -56,14 +58,11 @@ export default function TicketScreen({ route, navigation }) {
   const toMine = { label: t('mine'), onPress: () => navigation.dispatch(toTab('Tickets')) };
   return (
     <Screen title={t('title')} leave="close">
-      <QueryState query={orders} placeholder={STUB_BONE}>
-        {() =>
-          orders.isFetching ? (
-            <Placeholder>{STUB_BONE}</Placeholder>
-          ) : (
-            <EmptyState title={t('missing.title')} message={t('missing.message')} action={toMine} />
-          )
-        }
+      <QueryState
+        query={{ ...orders, data: orders.isFetching || orders.error ? undefined : orders.data }}
+        placeholder={STUB_BONE}
+      >
+        {() => <EmptyState title={t('missing.title')} message={t('missing.message')} action={toMine} />}
       </QueryState>
     </Screen>
   );

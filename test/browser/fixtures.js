@@ -17,11 +17,8 @@ const picturesLoaded = () =>
     return image.complete || top >= innerHeight || left >= innerWidth || bottom <= 0 || right <= 0;
   });
 
-// react-native-web takes the role off a sheet while a question covers it, but leaves its aria-modal.
-const COVERED_SHEET = '[aria-modal]:not([role])';
-
 async function seriousAccessFaults(page) {
-  const { violations } = await new AxeBuilder({ page }).exclude(COVERED_SHEET).setLegacyMode().analyze();
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   return violations
     .filter(({ impact }) => ['serious', 'critical'].includes(impact))
     .map(({ id, nodes }) => `${id}: ${nodes[0].failureSummary} ${nodes[0].html.slice(0, 300)}`);

@@ -30,7 +30,7 @@ test('Near you follows the device, which sends only a rounded position, then a c
   expect((await asked).postDataJSON()).toEqual({ lat: 44.521, lng: 3.499 });
   await expect(app.link(title).first()).toContainText('Mende · 300');
 
-  await app.button('Around me. Change place').click();
+  await app.button('Near me. Change place').click();
   await pickTown(app, 'maripasoula', /^Maripasoula/);
   await expect(app.text('Nothing close by yet').first()).toBeVisible();
   await page.reload();
@@ -41,9 +41,9 @@ test('a refused position falls back on the profile’s town', async ({ app, page
   await page.context().grantPermissions([]);
   await app.open('/', { as: await createGuest() });
   await app.button('Lyon. Change place').click();
-  await app.button(/^My position/).click();
-  await app.button('Use my position').click();
-  await expect(app.text('Lampion may not use your position')).toBeVisible();
+  await app.button(/^My location/).click();
+  await app.button('Use my location').click();
+  await expect(app.text('Lampion has no access to your location')).toBeVisible();
   await app.button('Close').click();
   await expect(app.button('Lyon. Change place')).toBeVisible();
   await expect(app.heading('Near you')).toBeVisible();
@@ -87,4 +87,12 @@ test('an event leads to its organiser’s other events, and is shared by its add
   await app.link(/Hosted by Malik/).click();
   await expect(app.heading('Malik')).toBeVisible();
   await expect(app.link(/Jazz à la bougie/)).toBeVisible();
+});
+
+test('a screen whose code cannot be fetched says so, and opens on Retry', async ({ app, page }) => {
+  await page.route('**/OrganiserScreen-*.js', (route) => route.abort(), { times: 1 });
+  await app.open(`/organisers/${demo.malik.id}`);
+  await expect(app.heading('No connection')).toBeVisible();
+  await app.button('Retry').click();
+  await expect(app.heading('Malik')).toBeVisible();
 });

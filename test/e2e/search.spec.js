@@ -128,5 +128,5 @@ test('the map zooms into a cluster, raises a pin’s card, and searches where it
   await page.mouse.move(380, 260, { steps: 4 });
   await page.mouse.up();
   await app.button('Search this area').click();
-  await expect(app.text('No event in this area')).toBeVisible();
+  await expect(app.text('No events in this area')).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { expect, test } from '../browser/fixtures.js';
 import { signUp } from '../browser/signUp.js';
 import { sql } from '../helpers/backend.js';
 import { createEvent, giveTickets, VENUE } from '../helpers/events.js';
-import { ageOrder, seatsLeft, tryCard } from '../helpers/payments.js';
+import { ageOrder, seatsLeft, startCheckout, tryCard } from '../helpers/payments.js';
 import { createGuest } from '../helpers/people.js';
 import { newWord } from '../helpers/search.js';
 
@@ -83,13 +83,18 @@ test('a closed sheet and a timeout release the seats, unless the timeout did cha
   await expect(qrCodes(page)).toHaveCount(1);
 });
 
-test('a retry after a lost confirmation buys once', async ({ app, page }) => {
+test('a retry after a lost confirmation buys once, even after a restart and with another quantity', async ({
+  app,
+  page,
+}) => {
   const { event } = await checkOut(app);
   const mend = await app.breakCall('orders/settle');
   await pay(app);
   await expect(app.text('We have no answer yet')).toBeVisible();
   await mend();
-  await app.button('Pay €15').click();
+  await page.reload();
+  await app.button('One ticket more').click();
+  await app.button(/^Pay €/).click();
   await expect(qrCodes(page)).toHaveCount(1);
   expect(await ordersFor(event)).toHaveLength(1);
 });
@@ -101,6 +106,14 @@ test('an app closed during payment finds its tickets on reopening', async ({ app
   await tryCard(await guest.invoke('orders/pay', { orderId: (await ordersFor(event))[0].id }));
   await page.goto('/tickets');
   await app.link(event.title).click();
+  await expect(qrCodes(page)).toHaveCount(1);
+});
+
+test('the provider’s own page leads back to the tickets', async ({ app, page }) => {
+  const [guest, event] = await Promise.all([createGuest(), createEvent({ price_cents: 1500 })]);
+  await app.open('/', { as: guest });
+  await page.goto((await startCheckout(guest, event)).pageUrl);
+  await app.button('Pay €15').click();
   await expect(qrCodes(page)).toHaveCount(1);
 });
 

@@ -86,5 +86,5 @@ test.each(Object.entries(VISITS))('%s opens from a link, at a cold start', async
 test('Search switches to the map', async () => {
   await launch(null, 'search');
   await userEvent.press(await screen.findByRole('radio', { name: 'Map' }));
-  expect(await screen.findByRole('button', { name: 'My position' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'My location' })).toBeOnTheScreen();
 });

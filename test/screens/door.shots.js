@@ -52,7 +52,7 @@ test('scanner', async ({ app, film, shoot }) => {
   await type(elsewhere.short_code, 'Autre événement', 'wrong-event');
   await type('AAAA-AAAA', 'Non valable', 'invalid');
   await app.goOffline();
-  await type(tickets[1].short_code, 'Non vérifié', 'not-checked');
+  await type(tickets[1].short_code, 'Non contrôlé', 'not-checked');
 });
 
 test('no camera', async ({ app, shoot }) => {

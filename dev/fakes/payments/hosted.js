@@ -16,8 +16,7 @@ export function hostedRoutes({ books }) {
 
   app.post('/pay/:id', async (context) => {
     const { outcome } = await context.req.parseBody();
-    tryCard(books, context.req.param('id'), outcome);
-    return context.redirect(context.req.path, 303);
+    return context.redirect(tryCard(books, context.req.param('id'), outcome).returnUrl, 303);
   });
 
   app.get('/onboard/:id', (context) => {

@@ -39,7 +39,7 @@ export default {
       title: 'Your tickets live here',
       message: 'Sign in to book, and to show your tickets even without a network.',
     },
-    Favourites: { title: 'Keep what tempts you', message: 'Sign in, then tap the heart on an event to find it here.' },
+    Favourites: { title: 'Save what you like', message: 'Sign in, then tap the heart on an event to find it here.' },
     other: { title: 'Sign in to continue', message: 'All it takes is a code sent to your e-mail.' },
   },
   profile: {

@@ -9,7 +9,7 @@ export default {
   addToCalendar: 'Add to calendar',
   copyAddress: 'Copy the address',
   directions: 'Directions',
-  approximate: 'Approximate position',
+  approximate: 'Approximate location',
   signInForAddress: 'Sign in to see the address',
   addressHidden: '{{town}} · address hidden',
   addressWithTicket: 'The exact address appears here as soon as you hold a ticket.',
@@ -46,7 +46,7 @@ export default {
   organiser: {
     title: 'Organiser',
     upcoming: 'Upcoming events',
-    none: 'No public event for now',
+    none: 'No public events for now',
     block: 'Block this organiser',
     hosted_one: 'Has hosted {{count}} public event',
     hosted_other: 'Has hosted {{count}} public events',

@@ -166,7 +166,7 @@ export default {
     question: 'Where is it?',
     search: 'Town, postcode or venue',
     here: 'I am here',
-    hereDetail: 'Reads your position once, to place the pin',
+    hereDetail: 'Reads your location once, to place the pin',
     yours: 'Your venues',
     venues: 'Venues',
     towns: 'Towns',
@@ -247,7 +247,7 @@ export default {
     view: 'See the event’s page',
     dashboard: 'Go to the dashboard',
   },
-  sharing: { public: 'Spread the word', private: 'Invitation link', share: 'Share the link', copy: 'Copy the link' },
+  sharing: { public: 'Spread the word', private: 'Invite your guests' },
   manage: {
     title: 'Your event',
     edit: 'Edit event',

@@ -106,7 +106,7 @@ export default {
     declared: 'Declared birth date · aged {{age}}',
     correct: 'Correct',
     title: 'Correct the birth date',
-    current: 'It is now {{date}}.',
+    current: 'Currently: {{date}}.',
     minor: 'This date makes them under 18. Suspend the account instead.',
   },
   verification: {

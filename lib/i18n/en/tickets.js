@@ -9,8 +9,8 @@ export default {
   returned: 'Returned',
   empty: { title: 'No tickets yet', message: 'Book an event and its ticket waits here, even without a network.' },
   missing: {
-    title: 'This ticket is not here',
-    message: 'It belongs to another account, or it has not reached this device yet.',
+    title: 'No ticket for this order',
+    message: 'Its payment has not gone through, or it belongs to another account.',
   },
   title: 'Ticket',
   oneOf: 'Ticket {{place}} of {{total}}',

@@ -23,7 +23,7 @@ export default {
   position: {
     where: 'Où ça ?',
     mine: 'Ma position',
-    aroundMe: 'Autour de moi',
+    aroundMe: 'Près de moi',
     rounded: 'Arrondie à une centaine de mètres',
     ownTown: 'La ville de votre profil',
     title: 'Voir ce qui se passe autour de vous ?',

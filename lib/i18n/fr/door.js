@@ -38,7 +38,7 @@ export default {
     already_used: 'Déjà utilisé',
     wrong_event: 'Autre événement',
     invalid: 'Non valable',
-    not_checked: 'Non vérifié',
+    not_checked: 'Non contrôlé',
   },
   detail: {
     valid: '{{name}} peut entrer',
@@ -56,7 +56,7 @@ export default {
     valid: 'Pas encore là',
     refunded: 'Remboursé',
     void: 'Annulé',
-    verified: 'Profil vérifié',
+    verified: 'Identité vérifiée',
     deletedHolder: 'Compte supprimé',
   },
   attendees: {

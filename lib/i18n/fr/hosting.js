@@ -251,9 +251,7 @@ export default {
   },
   sharing: {
     public: 'Faites passer le mot',
-    private: 'Lien d’invitation',
-    share: 'Partager le lien',
-    copy: 'Copier le lien',
+    private: 'Inviter vos proches',
   },
   manage: {
     title: 'Votre événement',

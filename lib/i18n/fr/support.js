@@ -1,6 +1,6 @@
 export default {
   title: 'Assistance',
-  status: { open: 'Ouverte', answered: 'Répondu', closed: 'Close' },
+  status: { open: 'Ouverte', answered: 'Traitée', closed: 'Close' },
   unread: 'Nouvelle réponse',
   general: 'Question générale',
   youSaid: 'Vous : {{words}}',

@@ -3,6 +3,7 @@ import { transact } from '../_shared/database.js';
 import { paymentsOpen } from '../_shared/payments/gateway.js';
 import { provider } from '../_shared/payments/provider.js';
 import { recordPayment } from '../_shared/payments/recordPayment.js';
+import { BACK_FROM_PAYMENT } from '../_shared/rules/appLinks.js';
 import { wakeJobs } from '../_shared/wakeJobs.js';
 
 const newOrder = z.object({
@@ -37,18 +38,19 @@ async function create({ userId, input }) {
   return earlier.status === 'paid' ? { order: earlier } : create({ userId, input });
 }
 
-async function openPayment(userId, orderId) {
+async function openPayment(userId, { orderId, returnTo }) {
   const order = { actor: userId, order_id: orderId };
   const terms = await transact('payment_terms', order);
   if (terms.paymentId) return provider.readPayment(terms.paymentId);
 
-  const payment = await provider.createPayment(orderId, terms);
+  const returnUrl = returnTo === 'app' ? BACK_FROM_PAYMENT : `${Deno.env.get('WEB_URL')}/tickets/${orderId}`;
+  const payment = await provider.createPayment(orderId, { ...terms, returnUrl });
   const attachedId = await transact('attach_payment', { ...order, payment_id: payment.id });
   return attachedId === payment.id ? payment : provider.readPayment(attachedId);
 }
 
 async function pay({ userId, input }) {
-  const { clientSecret, pageUrl } = await openPayment(userId, input.orderId);
+  const { clientSecret, pageUrl } = await openPayment(userId, input);
   return { clientSecret, pageUrl };
 }
 
@@ -68,7 +70,7 @@ async function abandon(call) {
 // None sets `writesOutbox`: most calls queue nothing, and in a rush they would wake the jobs function for nothing.
 export const checkoutRoutes = {
   create: { input: newOrder, run: create },
-  pay: { input: ownOrder, run: pay },
+  pay: { input: ownOrder.extend({ returnTo: z.enum(['app', 'web']).optional() }), run: pay },
   settle: { input: ownOrder, run: settle },
   abandon: { input: ownOrder, run: abandon },
 };

@@ -22,9 +22,9 @@ const encode = encodeURIComponent;
 
 /** All that Lampion asks of a payment provider. docs/providers.md gives the HTTP contract. */
 export const provider = {
-  createPayment: (orderId, { amountCents, description, language }) =>
+  createPayment: (orderId, { amountCents, description, language, returnUrl }) =>
     askGateway('/intents', {
-      body: { reference: orderId, amountCents, currency: CURRENCY, description, language },
+      body: { reference: orderId, amountCents, currency: CURRENCY, description, language, returnUrl },
       idempotencyKey: orderId,
       reply: payment,
     }),

@@ -55,13 +55,13 @@ export const fr = {
         : `${quantity} billet${plural(quantity)} réservé${plural(quantity)}.`,
     ],
     payout: ({ event, amount }) => [
-      `Virement envoyé : ${event}`,
+      `Versement envoyé : ${event}`,
       `Nous versons ${amount ?? 'votre part'} sur votre compte.`,
       BANK_DELAY,
     ],
     own_event_featured: ({ event }) => [
-      `Coup de cœur : ${event}`,
-      'L’équipe a adoré. Votre événement est à la une de l’accueil.',
+      `Choix de l’équipe : ${event}`,
+      'L’équipe a adoré. Votre événement est à l’affiche sur l’accueil.',
     ],
     own_event_suspended: ({ event }) => [
       `Votre événement est suspendu : ${event}`,
