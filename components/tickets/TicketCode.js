@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, useWindowDimensions } from 'react-native';
 import { color, radius, space } from '../../lib/theme/tokens';
 import { printedCode } from '../../supabase/functions/_shared/rules/doorCodes';
+import { useIsNarrow } from '../ui/frame';
 import { QrCode } from '../ui/QrCode';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -28,7 +29,7 @@ export function TicketCode({ ticket }) {
   return (
     <>
       <Touchable accessibilityHint={t('tickets.enlarge')} style={styles.small} onPress={() => setEnlarged(true)}>
-        <Codes ticket={ticket} size={228} />
+        <Codes ticket={ticket} size={useIsNarrow() ? 196 : 228} />
       </Touchable>
       {enlarged && (
         <Modal statusBarTranslucent navigationBarTranslucent aria-label={t('tickets.title')} onRequestClose={shrink}>

@@ -14,12 +14,12 @@ function spanHeadings(layout, item, _index, columns) {
 }
 
 /** A List of cards under small headings (see `withHeadings`), in as many columns as fit. */
-export function CardList({ items = [], headingOf = () => null, renderItem, ...list }) {
-  const columns = Math.max(1, Math.floor(useContentWidth('grid') / MIN_CARD_WIDTH));
+export function CardList({ items = [], headingOf = () => null, renderItem, width = 'grid', ...list }) {
+  const columns = Math.max(1, Math.floor(useContentWidth(width) / MIN_CARD_WIDTH));
   return (
     <List
       key={columns}
-      width="grid"
+      width={width}
       numColumns={columns}
       getItemType={typeOf}
       overrideItemLayout={spanHeadings}

@@ -8,10 +8,10 @@ import { Row } from './Layout';
 import { Text } from './Text';
 
 /** Back and other round buttons, floating over a screen's picture. Over text it turns `solid` and shows the `title`. */
-export function OverlayBar({ width, solid, title, children }) {
+export function OverlayBar({ solid, title, children }) {
   const { top } = useSafeAreaInsets();
   // Offline, the notice above has already cleared the status bar.
-  const padding = { paddingTop: (useOnline() ? top : 0) + space.m, paddingHorizontal: useGutter(width) };
+  const padding = { paddingTop: (useOnline() ? top : 0) + space.m, paddingHorizontal: useGutter() };
   return (
     <Row style={[styles.bar, solid ? styles.solid : styles.clear, padding]}>
       <BackButton kind="smoked" style={styles.back} />

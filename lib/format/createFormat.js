@@ -17,6 +17,9 @@ const DAWN = '06:00';
 // Nearer than this, a date without its year cannot be misread.
 const HALF_A_YEAR = 182 * DAY;
 
+const isAtNight = (wall) => clockOf(wall) >= EVENING || clockOf(wall) < DAWN;
+const eveningOf = (wall) => dayOf(clockOf(wall) < DAWN ? shiftWall(wall, -DAY) : wall);
+
 const joined = (...parts) => parts.filter(Boolean).join(' · ');
 const cappedCount = (count) => (count > COUNT_CAP ? `${COUNT_CAP}+` : String(count));
 
@@ -70,7 +73,7 @@ export function createFormat(t, language) {
     /** The same, with "Tonight" or "Tomorrow" where they apply. */
     friendlyStart(event) {
       const now = venueWall(event);
-      const isTonight = nearDay(event.localStart, now) === 'today' && clockOf(event.localStart) >= EVENING;
+      const isTonight = isAtNight(event.localStart) && eveningOf(event.localStart) === eveningOf(now);
       return startLine(event, isTonight ? t('common.tonight') : friendlyDay(event.localStart, now));
     },
 

@@ -28,6 +28,12 @@ test('a party that ends by dawn is one night, and a festival names its last day'
   expect(english.end({ ...fridayInGuadeloupe, localEnd: '2027-06-13T22:00' })).toBe('Until Sun 13 Jun · 22:00');
 });
 
+test('the small hours still belong to tonight', () => {
+  const at = (localStart, startAt) => english.friendlyStart({ ...fridayInGuadeloupe, localStart, startAt });
+  expect(at('2027-06-02T00:30', '2027-06-02T04:30Z')).toMatch(/^Tonight · 00:30/);
+  expect(at('2027-06-02T06:00', '2027-06-02T10:00Z')).toMatch(/^Tomorrow · 06:00/);
+});
+
 test('counts agree with each language’s plural, and stop at 999+', () => {
   expect([0, 1, 2, 1000].map(french.eventCount)).toEqual([
     '0 événement',

@@ -2,7 +2,8 @@
 
 const KM_PER_DEGREE = 111.2;
 
-export const MAINLAND = { north: 51.2, south: 41.2, east: 9.7, west: -5.2 };
+// With sea to spare in the south, where the tab bar floats.
+export const MAINLAND = { north: 51.4, south: 40, east: 9.7, west: -5.2 };
 
 export function areaAround({ lat, lng }, radiusKm) {
   const rise = radiusKm / KM_PER_DEGREE;

@@ -42,14 +42,9 @@ function ThemeEvents({ theme, onLeave }) {
     ? { label: t('discovery.theme.seeAllFrance'), onPress: () => setWantsNear(false) }
     : { label: t('discovery.theme.seeOthers'), onPress: onLeave };
   return (
-    <Screen
-      bleed
-      header={false}
-      scroll={false}
-      title={name}
-      overlay={<OverlayBar width="grid" solid={pastBanner} title={name} />}
-    >
+    <Screen bleed header={false} scroll={false} title={name} overlay={<OverlayBar solid={pastBanner} title={name} />}>
       <EventList
+        width="column"
         query={results}
         onScroll={onScroll}
         headingOf={(event) => (hasStarted(event) ? t('cards.started') : format.dayHeading(event.localStart))}

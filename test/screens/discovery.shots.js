@@ -59,7 +59,7 @@ test('search', async ({ app, page, shoot }) => {
   await shoot('search-none');
 
   await app.button('Réinitialiser les filtres').click();
-  await app.field('Recherche').fill('degustaton');
+  await app.field('Recherche').fill('atleier');
   await expect(app.text('Résultats approchants')).toBeVisible();
   await app.field('Recherche').blur();
   await shoot('search-near-matches');
