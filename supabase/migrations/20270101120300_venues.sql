@@ -17,7 +17,7 @@ create index venues_by_name on public.event_addresses using gin (private.venue_w
 
 -- Last used first. With nothing typed, they all match.
 create function private.own_venues(organiser uuid, sought tsquery) returns setof public.event_addresses
-language sql stable as $$
+language sql stable rows 5 as $$
   select (venue).* from (
     select distinct on (event.town_code, private.fold(venue.venue_name), private.fold(venue.address))
       venue, event.created_at
@@ -31,7 +31,7 @@ $$;
 
 -- Nearest first. It takes three organisers, since a place that one or two have used may be their home.
 create function private.shared_venues(home public.towns, sought tsquery) returns setof public.event_addresses
-language sql stable as $$
+language sql stable rows 5 as $$
   select ((array_agg(venue order by (venue).point_is_approximate, created_at))[1]).* from (
     select venue, event.town_code, event.organiser_id, event.created_at,
       private.distance_km(home.lat, home.lng, venue.lat, venue.lng) as distance
