@@ -25,7 +25,7 @@ insert into demo.events values
     'Bordeaux', 'Chez Simon', '58 rue Notre-Dame', 44.8526, -0.5718,
     'Deux grandes enceintes, douze fauteuils et « Kind of Blue » du début à la fin. Les téléphones restent dans '
     'l’entrée. Le second disque est choisi à main levée.'),
-  ('Swing manouche dans la grange', 'music-4', 'culture', 'Angelo Weiss',
+  ('Concert de swing manouche dans la grange', 'music-4', 'culture', 'Angelo Weiss',
     'sat+1', '20:00', '3h', 12, 31, 60, '',
     'Samois-sur-Seine', 'La grange d’Angelo', '10 rue du Bas-Samois', 48.4531, 2.7549,
     'Deux guitares, un violon et une contrebasse, dans le village de Django. Après l’entracte, ceux qui ont apporté '
@@ -55,12 +55,12 @@ insert into demo.events values
     'Paris', 'Chez Basile, sixième étage', '41 rue des Martyrs', 48.8796, 2.3397,
     'Un disque chacun, et une minute pour dire pourquoi celui-là. Chefs-d’œuvre et plaisirs coupables passent sur '
     'la même platine.'),
-  ('Blues dans une cave troglodyte', 'music-4', 'culture', 'Denis Bourreau',
+  ('Concert de blues dans une cave troglodyte', 'music-4', 'culture', 'Denis Bourreau',
     'sat+3', '20:30', '2h30m', 14, 10, 45, '',
     'Rochecorbon', 'La cave de Denis', '26 rue des Basses-Rivières', 47.4086, 0.7512,
     'Trente mètres sous le coteau, le tuffeau donne à l’harmonica un écho de cathédrale. Il y fait douze degrés '
     'toute l’année : prenez un pull.'),
-  ('Chorale d’un soir, même si vous chantez faux', 'music-6', 'workshop', 'Pauline Thiriet',
+  ('Karaoké en chorale, même si vous chantez faux', 'music-6', 'workshop', 'Pauline Thiriet',
     'tue+4', '19:30', '2h', 4, 7, 50, '',
     'Nancy', 'L’ancienne imprimerie', '31 Grande-Rue', 48.6961, 6.1804,
     'Une chanson, trois voix, deux heures pour la monter. Pas de partition ni d’audition. On enregistre la dernière '
@@ -112,7 +112,7 @@ insert into demo.events values
     'Paris', 'Chez Esteban', '12 rue des Cinq-Diamants', 48.8291, 2.3517,
     'Marcher, s’arrêter, écouter l’autre : c’est tout le programme, et c’est déjà beaucoup. Chacun guide et suit à '
     'son tour. Maté et alfajores à la pause.'),
-  ('Soirée au casque sur la terrasse', 'dance-1', 'party', 'Lou Castan',
+  ('Soirée techno au casque sur la terrasse', 'dance-1', 'party', 'Lou Castan',
     'sat+2', '22:00', '4h', 14, 18, 40, '18-30',
     'Montpellier', 'La terrasse de la coloc', '20 rue de l’Université', 43.6133, 3.8776,
     'Trois canaux, trois couleurs : house, rap ou variété. Le casque est prêté à l’entrée. Retirez-le une minute '

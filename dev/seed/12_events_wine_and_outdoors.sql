@@ -4,7 +4,7 @@ insert into demo.events values
     'Beaune', 'La cabotte de l’oncle Jean', '45 route de Bouze', 47.0281, 4.8224,
     'Œufs en meurette, jambon persillé et quatre vins des parcelles que l’on voit depuis la table. Mon oncle '
     'explique pourquoi un simple muret change tout.'),
-  ('Six crus à l’aveugle dans une cave voûtée', 'wine-5', 'workshop', 'Margot Descombes',
+  ('Dégustation à l’aveugle dans une cave voûtée', 'wine-5', 'workshop', 'Margot Descombes',
     'thu', '19:30', '2h30m', 24, 9, 12, '',
     'Lyon', 'La cave de Margot', '16 rue du Bœuf', 45.7632, 4.8268,
     'Morgon ou fleurie ? Les bouteilles sont dans des chaussettes et personne n’a besoin de vocabulaire. On goûte, '
@@ -19,7 +19,7 @@ insert into demo.events values
     'Theizé', 'Devant le château de Rochebonne', 'Place de l’Église', 45.9397, 4.6168,
     'Huit kilomètres entre murets ocre et rangs de gamay, avec deux haltes chez des amis vignerons. Casse-croûte '
     'compris. Covoiturage possible depuis Gorge-de-Loup.'),
-  ('Vins nature : on goûte, puis on juge', 'wine-3', 'workshop', 'Oscar Belin',
+  ('Œnologie sans chichis : les vins nature', 'wine-3', 'workshop', 'Oscar Belin',
     'wed+1', '19:30', '2h30m', 22, 6, 10, '',
     'Paris', 'Chez Oscar', '14 rue Paul-Bert', 48.8522, 2.3848,
     'Un pétillant, un orange, deux rouges, et un intrus tout à fait classique à démasquer. Les sceptiques sont '
@@ -62,7 +62,7 @@ insert into demo.events values
     E'Trois jours sur les hauts plateaux, de source en source, parmi les bouquetins. Comptez quinze kilomètres et '
     '700 mètres de dénivelé par jour.\n\nTentes et repas sont fournis. Apportez un duvet chaud, de bonnes chaussures et '
     'deux litres d’eau. Par mauvais temps, on dort en cabane.'),
-  ('Les monts d’Or par les cabornes', 'outdoors-2', 'outdoor', 'Gaspard Vial',
+  ('Randonnée des cabornes dans les monts d’Or', 'outdoors-2', 'outdoor', 'Gaspard Vial',
     'sun', '09:30', '5h', 0, 12, 16, '',
     'Saint-Cyr-au-Mont-d’Or', 'Arrêt du bus 20', 'Place de la République', 45.8149, 4.8188,
     'Douze kilomètres de sentiers et de cabanes en pierre sèche, à une demi-heure de Bellecour. Allure de '
@@ -107,7 +107,7 @@ insert into demo.events values
     'Gramat', 'Le pré de Céleste', 'Route de Reilhac', 44.7012, 1.7201,
     'L’un des ciels les plus noirs de France est au-dessus de mon pré. Planètes et nébuleuses à l’oculaire, soupe '
     'et guimauves près du feu. On peut planter sa tente.'),
-  ('Gavarnie par le sentier des bergers', 'outdoors-1', 'outdoor', 'Bernard Pujol',
+  ('Randonnée à Gavarnie, par le sentier des bergers', 'outdoors-1', 'outdoor', 'Bernard Pujol',
     'sun+3', '08:30', '7h', 7, 5, 10, '',
     'Gavarnie-Gèdre', 'Devant l’église', 'Chemin du Cirque', 42.7318, -0.0094,
     'On laisse la foule au fond de la vallée pour passer par le plateau de Bellevue. Cinq cents mètres de dénivelé '

@@ -56,7 +56,7 @@ insert into demo.events values
     'uns et des autres en mangeant des macarons.');
 
 insert into demo.events values
-  ('Votre premier bol au tour', 'handmade-1', 'workshop', 'Maud Terrasse',
+  ('Atelier poterie : votre premier bol au tour', 'handmade-1', 'workshop', 'Maud Terrasse',
     'sat', '14:00', '3h', 32, 6, 6, '',
     'Lyon', 'L’atelier de Maud', '22 rue Leynaud', 45.7699, 4.8338,
     'Centrer, creuser, monter, rater, recommencer. Je cuis et j’émaille votre meilleure pièce, à récupérer trois '

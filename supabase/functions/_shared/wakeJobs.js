@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { service } from './database.js';
 
-const GATHER_MS = 100;
+const GATHER_MS = 500;
 
 let nextCall = null;
 
