@@ -7,11 +7,11 @@ select demo.id(person), (demo.event(title)).id, now() - ago::interval
 from (values
   ('Léa Martin', 'Grande tablée', '3 hours'),
   ('Léa Martin', 'Balade dans les vignes', '1 day'),
-  ('Léa Martin', 'Votre premier bol', '2 days'),
+  ('Léa Martin', 'Atelier poterie', '2 days'),
   ('Léa Martin', 'Deux nuits de bivouac', '3 days'),
   ('Léa Martin', 'Bal swing', '4 days'),
   ('Léa Martin', 'Dîner flottant', '11 days'),
   ('Léa Martin', 'Lever de soleil au mont Thou', '24 days'),
-  ('Malik Benali', 'Swing manouche', '2 days'),
+  ('Malik Benali', 'Concert de swing manouche', '2 days'),
   ('Inès Carvalho', 'Disco jusqu’aux croissants', '5 days')
 ) as saved (person, title, ago);
