@@ -16,7 +16,8 @@ export const appSettings = (backend) => ({
 export const spawnExpo = (args, env, stdio = 'inherit') =>
   spawn(process.execPath, [CLI, ...args], {
     stdio,
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env, ...env },
+    // The functions' one-line index.ts files would otherwise have Expo set TypeScript up.
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_TYPESCRIPT_SETUP: '1', ...process.env, ...env },
   });
 
 /** Bundles the app into `folder` with these settings and no others. */

@@ -9,7 +9,9 @@ async function pathOfFirst(condition) {
 }
 
 test('an event', async ({ app, page, shoot }) => {
-  await app.open(await pathOfFirst(sql`featured and organiser_id = ${demo.malik.id} and start_at > now()`), { as: demo.ines });
+  await app.open(await pathOfFirst(sql`featured and organiser_id = ${demo.malik.id} and start_at > now()`), {
+    as: demo.ines,
+  });
   await expect(app.heading('Dans le même esprit')).toBeVisible();
   await shoot('event');
   await app.button('Signaler').scrollIntoViewIfNeeded();
@@ -21,7 +23,9 @@ test('an event', async ({ app, page, shoot }) => {
   await page.goto(await pathOfFirst(sql`sold_count = capacity and start_at > now()`));
   await expect(app.text('Cet événement est complet.')).toBeVisible();
   await shoot('event-sold-out');
-  await page.goto(await pathOfFirst(sql`length(title) = (select max(length(title)) from events join listings using (id))`));
+  await page.goto(
+    await pathOfFirst(sql`length(title) = (select max(length(title)) from events join listings using (id))`),
+  );
   await expect(app.button('Signaler')).toBeVisible();
   await shoot('event-long-title');
 });

@@ -22,11 +22,17 @@ test('tickets', async ({ app, page, shoot }) => {
   await app.open('/tickets', { as: demo.lea });
   await expect(app.text('À venir')).toBeVisible();
   await shoot('tickets');
-  await page.getByRole('link', { name: /2 billets/ }).first().click();
+  await page
+    .getByRole('link', { name: /2 billets/ })
+    .first()
+    .click();
   await expect(app.button('Ajouter au Wallet')).toBeVisible();
   await shoot('ticket');
   await app.button('De l’aide pour ce billet').scrollIntoViewIfNeeded();
   await shoot('ticket-end');
-  await page.getByRole('button', { name: /^QR code/ }).first().click();
+  await page
+    .getByRole('button', { name: /^QR code/ })
+    .first()
+    .click();
   await shoot('ticket-enlarged');
 });
