@@ -102,5 +102,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: tint.lantern,
   },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 3, borderRadius: radius.card },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 3, borderRadius: radius.large },
 });

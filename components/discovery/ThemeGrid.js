@@ -28,7 +28,7 @@ function ThemeTile({ theme }) {
       onPress={() => navigation.navigate('Theme', { slug: theme.slug })}
     >
       <EventCover event={themeCover(theme.slug)} style={StyleSheet.absoluteFill} />
-      <Tag smoked label={format.cappedCount(theme.count)} style={styles.count} />
+      {theme.count > 0 && <Tag smoked label={format.cappedCount(theme.count)} style={styles.count} />}
       <View style={styles.name}>
         <Fade height="100%" quick />
         <Text variant="labelStrong" maxFontSizeMultiplier={1.3}>
@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
   grid: { margin: -space.xs, alignItems: 'stretch' },
   third: { width: '33.33%', minHeight: 108, padding: space.xs },
   sixth: { width: '16.66%', minHeight: 136, padding: space.xs },
-  tile: { flexGrow: 1, justifyContent: 'space-between' },
+  tile: { flexGrow: 1 },
   count: { alignSelf: 'flex-end', margin: 6, marginBottom: 0, paddingVertical: 1, borderRadius: radius.round },
-  name: { padding: space.s, paddingTop: space.xl, paddingRight: 2 },
+  name: { marginTop: 'auto', padding: space.s, paddingTop: space.xl, paddingRight: 2 },
 });

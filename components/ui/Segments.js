@@ -7,13 +7,17 @@ import { Touchable } from './Touchable';
 
 const RIM = 3;
 
-/** A pill that switches between views. `options` are `{ value, label, icon? }`; a `compact` one keeps only icons on a narrow phone. */
+/**
+ * A pill that switches between views. `options` are `{ value, label, icon? }`.
+ * A `compact` one words only the way out, and nothing on a narrow phone.
+ */
 export function Segments({ label, options, value, compact, onChange, style }) {
-  const wordless = useIsNarrow() && compact;
+  const isNarrow = useIsNarrow();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.pill, style]}>
       {options.map((option) => {
         const chosen = option.value === value;
+        const wordless = compact && (chosen || isNarrow);
         const tone = chosen ? 'text' : 'secondary';
         return (
           <Touchable

@@ -12,14 +12,11 @@ const LANGUAGE_KEY = 'lampion.language';
 const deviceLanguage = () =>
   getLocales().find(({ languageCode }) => LANGUAGES.includes(languageCode))?.languageCode ?? 'en';
 
-// French sets a space before ? ! : ; % € and inside guillemets, where a line must not break.
-const typeset = (words) => JSON.parse(JSON.stringify(words).replace(/ (?=[?!:;%€»])|(«) /g, '$1\u00a0'));
-
 export const i18n = createInstance();
 
 i18n.use(initReactI18next).init({
   lng: deviceLanguage(),
-  resources: { en: { translation: { ...en } }, fr: { translation: typeset({ ...fr }) } },
+  resources: { en: { translation: { ...en } }, fr: { translation: { ...fr } } },
   initAsync: false,
   // React escapes what it draws.
   interpolation: { escapeValue: false },

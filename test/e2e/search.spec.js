@@ -130,3 +130,24 @@ test('the map zooms into a cluster, raises a pin’s card, and searches where it
   await app.button('Search this area').click();
   await expect(app.text('No events in this area')).toBeVisible();
 });
+
+test('the keyboard alone filters, opens an event and asks to book', async ({ app, page }) => {
+  const { title } = await createEvent({ title: newWord() });
+  async function tabTo(control, key) {
+    await expect(async () => {
+      await page.keyboard.press('Tab');
+      await expect(control).toBeFocused({ timeout: 50 });
+    }).toPass({ intervals: [0] });
+    await page.keyboard.press(key);
+  }
+
+  await app.open(`/search?q=${title}`);
+  await tabTo(app.button('Filters'), 'Enter');
+  await tabTo(option(page, /^Next 7 days/), 'Space');
+  await tabTo(app.button('Show 1 event'), 'Enter');
+  await expect(app.button('Remove Next 7 days')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await tabTo(app.link(title), 'Enter');
+  await tabTo(app.button('Book'), 'Enter');
+  await expect(app.field('E-mail address')).toBeVisible();
+});

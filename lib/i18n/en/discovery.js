@@ -5,7 +5,7 @@ export default {
   home: {
     hello: 'Hello',
     goodEvening: 'Evening',
-    greeting: '{{hello}}, going out?',
+    greeting: '{{hello}}! Going out?',
     changePlace: '{{where}}. Change place',
     featured: 'Featured',
     invitations: 'Your invitations',
