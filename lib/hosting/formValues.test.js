@@ -13,7 +13,7 @@ test('a blank form is a sound draft, and everything it lacks to be published has
   expect(codes.filter((code) => !errors[code])).toEqual([]);
 });
 
-test('case 13: a price is unchanged by opening the form and saving again', () => {
+test('a price is unchanged by opening the form and saving again', () => {
   const prices = fc.oneof(fc.constant(0), fc.integer({ min: 100, max: 50_000 }));
   fc.assert(
     fc.property(prices, fc.constantFrom('fr', 'en'), (priceCents, language) => {

@@ -3,7 +3,7 @@ import { AppError } from '../AppError';
 import { supabase } from '../backend/client';
 import { sessionReady } from '../backend/requests';
 import { currentUserId } from '../store/store';
-import { readBytes } from './readBytes';
+import { readBytes } from './localFiles';
 
 const A_YEAR = '31536000';
 const PUBLIC_BUCKETS = ['covers', 'avatars'];

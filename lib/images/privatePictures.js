@@ -1,6 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { toastError } from '../feedback/toast';
 import { newPicturePath, signPictureUrl, uploadPicture } from './imagesRepository';
+import { deleteCopy } from './localFiles';
 import { pickPicture, redrawPicture } from './pictures';
 
 // Enough to read the small print of an ID card or a screenshot.
@@ -20,7 +21,9 @@ export const usePicturePicking = (onPick) =>
   useMutation({
     async mutationFn(source) {
       const picked = await pickPicture(source);
-      if (picked) onPick(await redrawPicture(picked, { maxEdge: MAX_EDGE }));
+      if (!picked) return;
+      onPick(await redrawPicture(picked, { maxEdge: MAX_EDGE }));
+      deleteCopy(picked);
     },
     onError: toastError,
   });

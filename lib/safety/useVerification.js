@@ -5,6 +5,7 @@ import { queryClient } from '../cache/queryClient';
 import { useRefetchOnFocus } from '../cache/useRefetchOnFocus';
 import { updateStored, useStored } from '../cache/useStored';
 import { hasStarted } from '../events/eventState';
+import { deleteCopy } from '../images/localFiles';
 import { useSubject } from '../support/useSubjects';
 import { fetchVerification, submitIdentity } from './identityRepository';
 
@@ -41,10 +42,11 @@ export function useIdentityForm(eventId) {
   const [incomplete, setIncomplete] = useState(false);
   const sending = useMutation({
     mutationFn: submitIdentity,
-    onSuccess(verification) {
+    onSuccess(verification, sent) {
       queryClient.setQueryData(VERIFICATION, verification);
       setPictures({});
       if (eventId) updateStored(AWAITED_EVENT, () => eventId);
+      Object.values(sent).forEach(deleteCopy);
     },
     // The pictures may have arrived even so, or from another phone.
     onError: () => void queryClient.invalidateQueries({ queryKey: VERIFICATION }),

@@ -6,7 +6,7 @@ import { codeMailedTo, createGuest, createPerson, newEmail } from '../helpers/pe
 
 const profileOf = async (email) => (await sql`select * from profiles where email = ${email}`)[0];
 
-test('setup is blocked with an age message for someone born 17 years ago', async ({ app, page }) => {
+test('check 1: setup is blocked with an age message for someone born 17 years ago', async ({ app, page }) => {
   await page.goto('/');
   const email = await enterByEmail(app);
   await fillProfile(app, { birthDate: `01/01/${new Date().getFullYear() - 17}` });

@@ -28,7 +28,7 @@ async function typeCode(app, code) {
   await app.button('Check the ticket').click();
 }
 
-test('check 7: the Ticket screen’s QR code is Valid, then Already used; held in view, it is sent once (case 22)', async ({
+test('check 7: the Ticket screen’s QR code is Valid, then Already used; held in view, it is sent once', async ({
   app,
   film,
   qrOf,
@@ -76,7 +76,7 @@ test('the next ticket scans without a tap, and a code can be typed meanwhile', a
   await expect(app.text('3 / 3 arrived')).toBeVisible();
 });
 
-test('a scan whose reply is lost is Not checked, and Valid when retried (case 21)', async ({ app, page }) => {
+test('a scan whose reply is lost is Not checked, and Valid when retried', async ({ app, page }) => {
   await openDoor(app);
   const loseReply = (route) => route.fetch().then(() => route.abort('connectionreset'));
   await page.route('**/door/scan', loseReply, { times: 1 });

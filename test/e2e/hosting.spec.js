@@ -73,7 +73,7 @@ test('a paid event waits through bank onboarding, whatever the provider says, an
   ]);
 });
 
-test('case 14: a sideways photo is stored upright without its GPS tag, and a text file is refused', async ({ app }) => {
+test('a sideways photo is stored upright without its GPS tag, and a text file is refused', async ({ app }) => {
   const organiser = await createOrganiser();
   await app.open('/hosting/edit', { as: organiser });
   await app.field('Title').fill('Pique-nique');

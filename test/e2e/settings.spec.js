@@ -84,7 +84,7 @@ test('an organiser is unblocked, and signing out leaves nothing of the account o
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(guest.id);
 });
 
-test('a guest with a refunded order is deleted, the order kept, and the e-mail starts a blank account (case 23)', async ({
+test('a guest with a refunded order is deleted, the order kept, and the e-mail starts a blank account', async ({
   app,
 }) => {
   const [guest, organiser] = await Promise.all([createGuest(), createOrganiser()]);

@@ -1,3 +1,0 @@
-import { File } from 'expo-file-system';
-
-export const readBytes = (uri) => new File(uri).arrayBuffer();
