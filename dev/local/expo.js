@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { text } from 'node:stream/consumers';
 
-const CLI = createRequire(`${process.cwd()}/`).resolve('expo/bin/cli');
+const CLI = createRequire(`${process.cwd()}/package.json`).resolve('expo/bin/cli');
 
 /** The settings that point the app at a local Supabase. */
 export const appSettings = (backend) => ({
@@ -22,7 +22,11 @@ export const spawnExpo = (args, env, stdio = 'inherit') =>
 
 /** Bundles the app into `folder` with these settings and no others. */
 export async function exportApp(folder, settings, args = ['--platform', 'web']) {
-  const expo = spawnExpo(['export', '--output-dir', folder, ...args], { ...settings, EXPO_NO_DOTENV: '1' }, 'pipe');
+  const expo = spawnExpo(
+    ['export', '--output-dir', folder, ...args],
+    { ...settings, NODE_ENV: 'production', EXPO_NO_DOTENV: '1' },
+    'pipe',
+  );
   const [output, errors, [code]] = await Promise.all([text(expo.stdout), text(expo.stderr), once(expo, 'exit')]);
   if (code !== 0) throw new Error(`expo export failed:\n${output}${errors}`);
 }
