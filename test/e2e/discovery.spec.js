@@ -96,3 +96,13 @@ test('a screen whose code cannot be fetched says so, and opens on Retry', async 
   await app.button('Retry').click();
   await expect(app.heading('Malik')).toBeVisible();
 });
+
+test('a theme that was seen opens after a cold start offline', async ({ app }) => {
+  await app.open('/', { as: await createGuest() });
+  await app.link(/^Sport,/).click();
+  await expect(app.text(/^\d+ events$/)).toBeVisible();
+  await app.restartOffline();
+  await app.link(/^Sport,/).click();
+  await expect(app.text(/^\d+ events$/)).toBeVisible();
+  await expect(app.text('Offline · showing what is saved')).toBeVisible();
+});
