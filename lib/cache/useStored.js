@@ -16,6 +16,9 @@ export function useStored(name) {
   return useQuery(storedQuery(name, useSelector(selectUser)?.id)).data;
 }
 
+/** Resolves to the value that `useStored(name)` returns, for use outside a component. */
+export const getStoredValue = (name) => queryClient.ensureQueryData(storedQuery(name, currentUserId()));
+
 /** Replaces a stored value with `change(current)`; null removes it. */
 export async function updateStored(name, change) {
   const owner = currentUserId();

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { isPassing } from '../AppError';
 import { scanTicket } from './doorRepository';
-import { underOneScanId } from './scanIds';
+import { sendWithScanId } from './pendingScans';
 import { showArrivals } from './useDoor';
 
 // A camera reports a code several times a second, and loses it for a moment whenever a hand moves.
@@ -26,7 +26,7 @@ export function useScanner(eventId) {
   const [draft, setDraft] = useState('');
 
   const scan = useMutation({
-    mutationFn: ({ code }) => underOneScanId(code, (scanId) => scanTicket({ eventId, code, scanId })),
+    mutationFn: ({ code }) => sendWithScanId(code, (scanId) => scanTicket({ eventId, code, scanId })),
     onSuccess(verdict, { byCamera }) {
       showArrivals(eventId, verdict);
       // A typed code that found no ticket stays in its field, to be corrected.

@@ -2,7 +2,7 @@ import { useMutation, useMutationState } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { toast, toastError } from '../feedback/toast';
 import { checkInTicket, refundTicket, undoCheckIn } from './doorRepository';
-import { forgetScanIds, underOneScanId } from './scanIds';
+import { clearPendingScans, sendWithScanId } from './pendingScans';
 import { showTicket } from './useAttendees';
 import { refreshDoor, showArrivals } from './useDoor';
 import { describeVerdict, holderName } from './wording';
@@ -26,7 +26,7 @@ export function useCheckIn(eventId) {
     mutationKey,
     mutationFn: ({ id }) => undoCheckIn(id),
     onSuccess(reply) {
-      forgetScanIds();
+      clearPendingScans();
       show(reply);
       toast(t('door.attendees.undone', { name: holderName(reply.ticket) }));
     },
@@ -35,7 +35,7 @@ export function useCheckIn(eventId) {
 
   const { mutate: checkIn } = useMutation({
     mutationKey,
-    mutationFn: ({ id }) => underOneScanId(id, (scanId) => checkInTicket(id, scanId)),
+    mutationFn: ({ id }) => sendWithScanId(id, (scanId) => checkInTicket(id, scanId)),
     onSuccess(verdict) {
       show(verdict);
       const { title, detail } = describeVerdict(verdict);
@@ -52,7 +52,7 @@ export const useRefund = (eventId, ticket, onRefunded) =>
   useMutation({
     mutationFn: (bar) => refundTicket(ticket.id, bar),
     onSuccess() {
-      forgetScanIds();
+      clearPendingScans();
       showTicket(eventId, { ...ticket, status: 'refunded' });
       onRefunded();
     },

@@ -23,6 +23,12 @@ function watchScans({ page }) {
   return scans;
 }
 
+/** Forwards the request to the server, then resets the connection before the app reads the response. */
+async function dropResponse(route) {
+  await route.fetch();
+  await route.abort('connectionreset');
+}
+
 async function typeCode(app, code) {
   await app.field('Ticket code').fill(code);
   await app.button('Check the ticket').click();
@@ -78,8 +84,7 @@ test('the next ticket scans without a tap, and a code can be typed meanwhile', a
 
 test('a scan whose reply is lost is Not checked, and Valid when retried', async ({ app, page }) => {
   await openDoor(app);
-  const loseReply = (route) => route.fetch().then(() => route.abort('connectionreset'));
-  await page.route('**/door/scan', loseReply, { times: 1 });
+  await page.route('**/door/scan', dropResponse, { times: 1 });
   await typeCode(app, ticket.short_code);
   await expect(app.heading('Not checked')).toBeVisible();
   expect(await statusOf(ticket)).toBe('used');
@@ -90,6 +95,17 @@ test('a scan whose reply is lost is Not checked, and Valid when retried', async 
   await app.button('Type a code').click();
   await typeCode(app, ticket.short_code);
   await expect(app.heading('Already used')).toBeVisible();
+});
+
+test('a scan whose response is lost is Valid when retried after an app restart', async ({ app, page }) => {
+  await openDoor(app);
+  await page.route('**/door/scan', dropResponse, { times: 1 });
+  await typeCode(app, ticket.short_code);
+  await expect(app.heading('Not checked')).toBeVisible();
+
+  await page.reload();
+  await typeCode(app, ticket.short_code);
+  await expect(app.heading('Valid')).toBeVisible();
 });
 
 test('with the camera refused, codes are typed, and a wrong one stays to be corrected', async ({ app }) => {
