@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { adoptVisitorStorage, wipeAccountStorage } from '../cache/accountStorage';
 import { persistCache } from '../cache/persistence';
 import { queryClient } from '../cache/queryClient';
+import { reportCrash } from '../crashReports/crashReports';
+import { deleteAllPendingCovers } from '../hosting/pendingCovers';
 import { releasePhone } from '../notifications/registration';
 import { sessionRestored, signedIn, signedOut, welcomePassed } from '../store/sessionSlice';
 import { currentUserId, store } from '../store/store';
@@ -30,7 +32,10 @@ export async function switchUser(user) {
   if (previousId) queryClient.clear();
   else await adoptVisitorStorage(user.id);
   await record(user ? signedIn(user) : signedOut());
-  if (previousId) await wipeAccountStorage();
+  if (previousId) {
+    await wipeAccountStorage();
+    await deleteAllPendingCovers().catch(reportCrash);
+  }
   await persistCache();
   queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'account' });
 }

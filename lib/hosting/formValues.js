@@ -17,6 +17,7 @@ export const BLANK_EVENT = {
   ageMax: String(EVENT_LIMITS.age.max),
   verifiedOnly: false,
   coverPath: null,
+  hasPendingCover: false,
   poster: null,
 };
 
@@ -39,7 +40,7 @@ function priceAsTyped(cents, language) {
   return language === 'fr' ? euros.replace('.', ',') : euros;
 }
 
-export const valuesOf = (event, language) => ({
+export const toFormValues = (event, language) => ({
   title: event.title,
   description: event.description,
   themeId: event.themeId,
@@ -54,6 +55,7 @@ export const valuesOf = (event, language) => ({
   ageMax: String(event.ageMax),
   verifiedOnly: event.verifiedOnly,
   coverPath: event.coverPath,
+  hasPendingCover: false,
   poster: event.poster,
 });
 

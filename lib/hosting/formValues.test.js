@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { completeEvent, draftEvent } from '../../supabase/functions/_shared/rules/eventFields';
 import errors from '../i18n/en/errors';
-import { BLANK_EVENT, themeChanges, valuesOf } from './formValues';
+import { BLANK_EVENT, themeChanges, toFormValues } from './formValues';
 
 const MUSIC = { id: 'm', slug: 'music' };
 const DINNERS = { id: 'd', slug: 'dinners' };
@@ -17,7 +17,7 @@ test('a price is unchanged by opening the form and saving again', () => {
   const prices = fc.oneof(fc.constant(0), fc.integer({ min: 100, max: 50_000 }));
   fc.assert(
     fc.property(prices, fc.constantFrom('fr', 'en'), (priceCents, language) => {
-      expect(draftEvent.shape.price.parse(valuesOf({ priceCents }, language).price)).toBe(priceCents);
+      expect(draftEvent.shape.price.parse(toFormValues({ priceCents }, language).price)).toBe(priceCents);
     }),
   );
 });

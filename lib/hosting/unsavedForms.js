@@ -1,4 +1,6 @@
 import { updateStored, useStored } from '../cache/useStored';
+import { reportCrash } from '../crashReports/crashReports';
+import { deletePendingCover } from './pendingCovers';
 
 const NAME = 'unsavedEventForms';
 
@@ -15,4 +17,7 @@ export function useUnsavedForms() {
 
 export const keepForm = (form) => updateStored(NAME, (forms) => [form, ...without(forms, form.eventId)]);
 
-export const dropForm = (eventId) => updateStored(NAME, (forms) => without(forms, eventId));
+export async function dropForm(eventId) {
+  await updateStored(NAME, (forms) => without(forms, eventId));
+  await deletePendingCover(eventId).catch(reportCrash);
+}

@@ -1,9 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { reportCrash } from '../crashReports/crashReports';
 import { cardPathOf } from '../events/covers';
 import { toastError } from '../feedback/toast';
 import { newPicturePath, uploadPicture } from '../images/imagesRepository';
 import { pickPicture, redrawPicture } from '../images/pictures';
+import { deletePendingCover, getPendingCoverUri, savePendingCover } from './pendingCovers';
 
 const FULL = { maxEdge: 1280, aspect: 4 / 3 };
 const CARD = { maxEdge: 560 };
@@ -20,35 +22,82 @@ async function uploadCover(picture, onProgress) {
   return uploadPicture('covers', path, full);
 }
 
-/** Sends a chosen photo while the rest of the form is filled in. `onChange` gets its path, or null once removed. */
-export function useCoverUpload(onChange) {
-  const [progress, setProgress] = useState({ share: 0 });
-  const inFlight = useRef(null);
-  const upload = useMutation({ mutationFn: (picture) => uploadCover(picture, setProgress) });
-  const canRetry = upload.isError && upload.error.code !== 'image_unreadable';
+const isRetryableError = (error) => error.code !== 'image_unreadable';
 
-  function send(picture) {
-    inFlight.current = upload.mutateAsync(picture, { onSuccess: (path) => onChange(path) });
-    // The failure is shown from `error`; only `finish` needs it thrown.
-    inFlight.current.catch(() => {});
+/**
+ * Uploads the selected cover photo while the form is edited. `onChange` receives the form fields to update.
+ * The photo stays on disk until its `coverPath` is in the form; if `hasPendingCover` is true, its upload resumes.
+ */
+export function useCoverUpload({ eventId, hasPendingCover, onChange }) {
+  const [progress, setProgress] = useState({ share: 0 });
+  const uploadPromise = useRef(null);
+  const upload = useMutation({ mutationFn: (uri) => uploadCover({ uri }, setProgress) });
+  const canRetry = upload.isError && isRetryableError(upload.error);
+
+  function clearPendingCover(fieldChanges) {
+    onChange({ ...fieldChanges, hasPendingCover: false });
+    deletePendingCover(eventId).catch(reportCrash);
   }
 
+  function startUpload(uri) {
+    // These callbacks run only for the latest upload, and only while the form is mounted.
+    uploadPromise.current = upload.mutateAsync(uri, {
+      onSuccess: (coverPath) => clearPendingCover({ coverPath }),
+      onError(error) {
+        if (!isRetryableError(error)) clearPendingCover();
+      },
+    });
+    // Avoids an unhandled rejection. The UI reads `error`, and `waitForUpload` rethrows it.
+    uploadPromise.current.catch(() => {});
+  }
+
+  async function selectPhoto() {
+    const image = await pickPicture();
+    if (!image) return;
+    // The upload does not need the copy, so a full disk does not block it.
+    await savePendingCover(eventId, image.uri).catch(reportCrash);
+    onChange({ hasPendingCover: true });
+    startUpload(image.uri);
+  }
+
+  function removePhoto() {
+    upload.reset();
+    clearPendingCover({ coverPath: null });
+  }
+
+  function retryUpload() {
+    startUpload(upload.variables);
+  }
+
+  /** Resolves once the selected photo, if any, is uploaded. Retries a failed upload first. */
+  async function waitForUpload() {
+    if (canRetry) retryUpload();
+    if (canRetry || upload.isPending) await uploadPromise.current;
+  }
+
+  const resumeUpload = useEffectEvent(async () => {
+    const uri = await getPendingCoverUri(eventId);
+    if (uri) {
+      startUpload(uri);
+    } else {
+      clearPendingCover();
+      toastError('cover_not_restored');
+    }
+  });
+
+  useEffect(() => {
+    if (hasPendingCover) resumeUpload().catch(reportCrash);
+  }, [hasPendingCover]);
+
   return {
-    sending: upload.isPending,
-    share: progress.share,
-    unsentUri: (upload.isPending || canRetry) && progress.uri,
+    isUploading: upload.isPending,
+    progressFraction: progress.share,
+    previewUri: upload.isPending || canRetry ? progress.uri : null,
     error: upload.error,
     canRetry,
-    choose: () => pickPicture().then((picture) => picture && send(picture), toastError),
-    retry: () => send(upload.variables),
-    remove() {
-      upload.reset();
-      onChange(null);
-    },
-    /** Resolves once no chosen photo is left to send, so that an event is never saved without its own. */
-    async finish() {
-      if (canRetry) send(upload.variables);
-      if (canRetry || upload.isPending) await inFlight.current;
-    },
+    selectPhoto: () => selectPhoto().catch(toastError),
+    removePhoto,
+    retryUpload,
+    waitForUpload,
   };
 }

@@ -64,7 +64,11 @@ export function useEventForm({ eventId, params, values, restored }) {
     shouldFocusError: false,
     resolver: (...input) => INTENTS[lastIntent.current].resolver(...input),
   });
-  const cover = useCoverUpload((coverPath) => changeFields(form, { coverPath }));
+  const cover = useCoverUpload({
+    eventId,
+    hasPendingCover: values.hasPendingCover,
+    onChange: (changes) => changeFields(form, changes),
+  });
 
   const { subscribe } = form;
   useEffect(() => {
@@ -83,7 +87,7 @@ export function useEventForm({ eventId, params, values, restored }) {
 
   const saving = useMutation({
     async mutationFn(intent) {
-      await cover.finish();
+      await cover.waitForUpload();
       return INTENTS[intent].send({ ...form.getValues(), eventId });
     },
     async onSuccess(saved) {

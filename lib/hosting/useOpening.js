@@ -1,11 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { useCallback, useState } from 'react';
 import { i18n } from '../i18n/i18n';
-import { BLANK_EVENT, valuesOf } from './formValues';
+import { BLANK_EVENT, toFormValues } from './formValues';
 import { dropForm } from './unsavedForms';
 
 function freshForm(params, source) {
-  const values = source ? valuesOf(source, i18n.language) : BLANK_EVENT;
+  const values = source ? toFormValues(source, i18n.language) : BLANK_EVENT;
   return {
     // A new event gets its id here, so that a double tap or a retry writes the same one.
     eventId: params.eventId ?? randomUUID(),

@@ -34,7 +34,7 @@ function FormFromEvent({ params, navigation }) {
 
   // Changes that can never be saved would otherwise stay on the dashboard for good.
   useEffect(() => {
-    if (isOver) dropForm(params.eventId);
+    if (isOver && params.eventId) dropForm(params.eventId);
   }, [isOver, params.eventId]);
 
   if (source) return <Form params={params} source={source} />;

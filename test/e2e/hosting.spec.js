@@ -133,6 +133,24 @@ test('a failed upload, a lost network and a closed app lose nothing, and a doubl
   await expect(app.field('Title')).toHaveValue('');
 });
 
+test('a cover photo whose upload failed is uploaded after an app restart', async ({ app, page }) => {
+  const organiser = await createOrganiser();
+  await app.open('/hosting/edit', { as: organiser });
+  const restoreUploads = await app.breakCall('/object/covers');
+  await choosePhoto(app, 'Choose a photo', await drawJpeg(800, 600));
+  await expect(app.text('Photo not sent')).toBeVisible();
+
+  await restoreUploads();
+  await page.reload();
+  await expect(app.text(/^Your photo$/)).toBeVisible();
+  await app.button('Save draft').click();
+  await expect(app.text('Draft saved.')).toBeVisible();
+
+  const [event] = await eventsOf(organiser);
+  const cover = await storedCover(event.cover_url);
+  expect(await cover.metadata()).toMatchObject({ width: 800, height: 600 });
+});
+
 test('an incomplete event says what it lacks, and is saved, reopened and deleted as a draft', async ({
   app,
   page,

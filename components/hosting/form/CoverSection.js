@@ -51,7 +51,13 @@ export function CoverSection({ cover }) {
   const poster = useFormField('poster');
   const themeId = useFormField('themeId').value;
   const theme = useThemes().data?.find(({ id }) => id === themeId);
-  const states = { sending: cover.sending, unsent: cover.canRetry, photo: coverPath.value, poster: theme, none: true };
+  const states = {
+    sending: cover.isUploading,
+    unsent: cover.canRetry,
+    photo: coverPath.value,
+    poster: theme,
+    none: true,
+  };
   const state = Object.keys(states).find((name) => states[name]);
   const hasPhoto = !['poster', 'none'].includes(state);
 
@@ -59,8 +65,8 @@ export function CoverSection({ cover }) {
     <Card padding="s" gap="s">
       <Row gap="m">
         <View style={styles.frame}>
-          {cover.unsentUri ? (
-            <Image source={cover.unsentUri} accessibilityLabel="" style={[styles.picture, styles.unsent]} />
+          {cover.previewUri ? (
+            <Image source={cover.previewUri} accessibilityLabel="" style={[styles.picture, styles.unsent]} />
           ) : (
             <EventCover event={{ coverPath: coverPath.value, poster: poster.value }} style={styles.picture} />
           )}
@@ -76,7 +82,7 @@ export function CoverSection({ cover }) {
             icon={ImagePlus}
             label={t(hasPhoto ? 'hosting.cover.change' : 'hosting.cover.choose')}
             style={styles.link}
-            onPress={cover.choose}
+            onPress={cover.selectPhoto}
           />
         </Column>
       </Row>
@@ -87,10 +93,10 @@ export function CoverSection({ cover }) {
           tone="secondary"
           label={t('hosting.cover.remove')}
           style={styles.remove}
-          onPress={cover.remove}
+          onPress={cover.removePhoto}
         />
       )}
-      {cover.sending && <FillBar label={t('hosting.cover.sending')} share={cover.share} tone="link" />}
+      {cover.isUploading && <FillBar label={t('hosting.cover.sending')} share={cover.progressFraction} tone="link" />}
       {state === 'poster' && <Posters theme={theme} poster={poster} />}
       <ErrorNotice error={cover.error}>
         {cover.canRetry && (
@@ -100,7 +106,7 @@ export function CoverSection({ cover }) {
             icon={RotateCcw}
             label={t('common.retry')}
             style={styles.link}
-            onPress={cover.retry}
+            onPress={cover.retryUpload}
           />
         )}
       </ErrorNotice>

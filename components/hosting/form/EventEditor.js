@@ -25,7 +25,7 @@ export const EventEditor = memo(function EventEditor({ opening, event, onStartOv
   const sections = useRef(null);
   const [previewing, setPreviewing] = useState(false);
   const { form, cover, submit, busyWith, failure } = useEventForm(opening);
-  const unsaved = form.formState.isDirty || opening.restored || cover.sending || cover.canRetry;
+  const unsaved = form.formState.isDirty || opening.restored;
   const exits = useFormExits(opening.eventId, event, unsaved);
 
   async function onFaults(names, refusal) {

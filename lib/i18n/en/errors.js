@@ -25,6 +25,7 @@ export default {
   image_unreadable: 'This file is not a picture that can be read. Choose another.',
   image_too_large: 'This picture is too large. Choose another.',
   image_missing: 'This picture is no longer there.',
+  cover_not_restored: 'Your cover photo could not be kept. Choose it again.',
   upload_failed: 'The picture could not be sent. Try again.',
   upload_limit: 'You can send 60 pictures an hour. Try again later.',
   camera_refused: 'Lampion has no access to the camera. You can allow it in your phone’s settings.',

@@ -25,6 +25,7 @@ export default {
   image_unreadable: 'Ce fichier n’est pas une image lisible. Choisissez-en un autre.',
   image_too_large: 'Cette image est trop lourde. Choisissez-en une autre.',
   image_missing: 'Cette image n’est plus disponible.',
+  cover_not_restored: 'Votre photo de couverture n’a pas pu être conservée. Choisissez-la de nouveau.',
   upload_failed: 'L’image n’a pas pu être envoyée. Réessayez.',
   upload_limit: 'Vous pouvez envoyer 60 images par heure. Réessayez plus tard.',
   camera_refused: 'Lampion n’a pas accès à l’appareil photo. Vous pouvez l’autoriser dans les réglages du téléphone.',
