@@ -10,6 +10,7 @@ const PERMISSION_TEXTS = {
     NSPhotoLibraryUsageDescription:
       'Lampion accède aux photos que vous choisissez pour un profil, un événement ou un message.',
     NSLocationWhenInUseUsageDescription: 'Lampion utilise votre position pour trouver des événements autour de vous.',
+    NSMotionUsageDescription: 'Lampion ne lit pas vos données de mouvement et ne vous les demandera pas.',
     NSCalendarsUsageDescription: 'Lampion ajoute à votre agenda les événements que vous choisissez.',
     NSCalendarsFullAccessUsageDescription: 'Lampion ajoute à votre agenda les événements que vous choisissez.',
   },
@@ -17,6 +18,7 @@ const PERMISSION_TEXTS = {
     NSCameraUsageDescription: 'Lampion uses the camera to scan tickets and to verify your identity.',
     NSPhotoLibraryUsageDescription: 'Lampion reads the photos that you pick for a profile, an event or a message.',
     NSLocationWhenInUseUsageDescription: 'Lampion uses your position to find events around you.',
+    NSMotionUsageDescription: 'Lampion does not read your motion data and will not ask for it.',
     NSCalendarsUsageDescription: 'Lampion adds the events that you choose to your calendar.',
     NSCalendarsFullAccessUsageDescription: 'Lampion adds the events that you choose to your calendar.',
   },
@@ -80,7 +82,8 @@ export default {
         locationWhenInUsePermission: PERMISSION_TEXTS.en.NSLocationWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // expo-location links CoreMotion, so App Store Connect rejects a build without this string (ITMS-90683).
+        motionUsagePermission: PERMISSION_TEXTS.en.NSMotionUsageDescription,
       },
     ],
     [
