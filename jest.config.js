@@ -17,7 +17,7 @@ const SHIPPED_UNCOMPILED = [
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  roots: ['lib', 'components', 'supabase/functions/_shared'],
+  roots: ['lib', 'components', 'navigation', 'supabase/functions/_shared'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['./test/native/setup.js'],
   transform: { '\\.mjs$': 'babel-jest' },

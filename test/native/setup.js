@@ -1,6 +1,15 @@
+import { timeoutManager } from '@tanstack/react-query';
 import fc from 'fast-check';
 
 fc.configureGlobal({ seed: 2027 });
+
+// TanStack Query's garbage collection timers last up to 24 hours. Without unref(), they keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 // jest-expo has no stand-in for its Android channels, and signing out reaches it from anywhere.
 jest.mock('expo-notifications', () => ({
