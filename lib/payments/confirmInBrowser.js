@@ -5,13 +5,19 @@ import { AppError } from '../AppError';
 /**
  * Lets the buyer pay, on the provider's own page. This is the one file to change for a provider's SDK.
  *
- * `confirm({ clientSecret, pageUrl, amountCents, title })` resolves to `'finished'` once the bank has been asked, to
- * `'closed'` or to `'timeout'`. In every case it is the server that finds out whether money moved.
+ * `confirm({ clientSecret, pageUrl, amountCents, title })` resolves to the state of the payment UI: `'finished'` (the
+ * payment was submitted), `'closed'`, `'timeout'`, or `'unknown'` (it may still be open). The payment's own status
+ * always comes from the server.
  */
 export async function confirmInBrowser({ pageUrl }) {
-  await openAuthSessionAsync(pageUrl, BACK_FROM_PAYMENT, { preferEphemeralSession: true }).catch((cause) => {
-    throw new AppError('payment_page_blocked', { cause });
-  });
-  // A page also leads back from its Cancel button. Taken as closed, a payment that went through still stands.
+  const result = await openAuthSessionAsync(pageUrl, BACK_FROM_PAYMENT, { preferEphemeralSession: true }).catch(
+    (cause) => {
+      throw new AppError('payment_page_blocked', { cause });
+    },
+  );
+  // Android reports "dismiss" whenever the app returns to the foreground, even if the page is still open in its own
+  // task, for example during 3-D Secure in a banking app.
+  if (result.type === 'dismiss') return 'unknown';
+  // The page redirects after both Pay and Cancel. `orders/abandon` keeps a payment that succeeded.
   return 'closed';
 }

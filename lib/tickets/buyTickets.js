@@ -3,15 +3,19 @@ import { AppError } from '../AppError';
 import { abandonOrder, createOrder, createPayment, settleOrder } from './ticketsRepository';
 import { rememberPurchase, unfinishedPurchaseOf } from './unfinishedPurchase';
 
-const POLLS = 15;
-const POLL_EVERY_MS = 2000;
+const MAX_POLL_COUNT = 15;
+const POLL_INTERVAL_MS = 2000;
 
-const pause = () => new Promise((resolve) => setTimeout(resolve, POLL_EVERY_MS));
+const sleep = (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs));
 
-async function awaitVerdict(orderId, outcome) {
-  let order = await (outcome === 'finished' ? settleOrder : abandonOrder)(orderId);
-  for (let poll = 0; order.status === 'pending' && poll < POLLS; poll++) {
-    await pause();
+/** Resolves to the order after `confirm()` returned `outcome`. Its status can still be `pending`. */
+async function resolveOrder(orderId, outcome) {
+  // The buyer may still be paying, so the payment must not be cancelled.
+  if (outcome === 'unknown') return settleOrder(orderId);
+
+  let order = outcome === 'finished' ? await settleOrder(orderId) : await abandonOrder(orderId);
+  for (let pollCount = 0; order.status === 'pending' && pollCount < MAX_POLL_COUNT; pollCount++) {
+    await sleep(POLL_INTERVAL_MS);
     order = await settleOrder(orderId);
   }
   return outcome === 'timeout' && order.failure === 'abandoned' ? { ...order, failure: 'timeout' } : order;
@@ -19,7 +23,7 @@ async function awaitVerdict(orderId, outcome) {
 
 async function pay({ id, amountCents }, title, confirm) {
   const outcome = await confirm({ ...(await createPayment(id)), amountCents, title });
-  return awaitVerdict(id, outcome).catch((cause) => {
+  return resolveOrder(id, outcome).catch((cause) => {
     throw new AppError('payment_unconfirmed', { cause });
   });
 }
