@@ -32,5 +32,6 @@ export function VenueMap({ event: { venue, town } }) {
 
 const styles = StyleSheet.create({
   map: { height: 170 },
-  note: { position: 'absolute', left: space.s, bottom: space.s },
+  // Apple Maps and Google Maps draw their attribution along the bottom edge.
+  note: { position: 'absolute', left: space.s, top: space.s },
 });

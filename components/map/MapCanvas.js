@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { Fragment, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import NativeMap, { Marker } from 'react-native-maps';
@@ -31,8 +31,15 @@ const toRegion = ({ north, south, east, west }) => ({
 const CENTRED = { anchor: { x: 0.5, y: 0.5 } };
 const STANDING = { anchor: { x: 0.5, y: 1 }, centerOffset: { x: 0, y: -PIN_HEIGHT / 2 } };
 
-// Google's map keeps a picture of a marker's view, and takes no new one when only its colour changes.
-const keyOf = ({ id, raised }) => (Platform.OS === 'android' && raised ? `${id} raised` : id);
+/**
+ * On Android, remounts all `markers` in order when the list or the selection changes. Google Maps caches each marker as
+ * a bitmap, so a new colour needs a remount. Remounting one marker is unsafe: react-native-maps 1.27 overwrites the
+ * next marker on an insert before the end of the list, and that marker can then never be removed (fixed by 1.29.11).
+ */
+function getMarkerListKey(markers) {
+  if (Platform.OS !== 'android') return 'markers';
+  return JSON.stringify(markers.map((marker) => [marker.id, marker.raised]));
+}
 
 function PhoneMap({ area, markers, still, onMove, onPress }) {
   const map = useRef(null);
@@ -68,21 +75,23 @@ function PhoneMap({ area, markers, still, onMove, onPress }) {
       onRegionChangeComplete={onMove && reportArea}
       onPress={(tap) => tap.nativeEvent.action === 'marker-press' || onPress?.(pointOf(tap))}
     >
-      {markers.map((marker) => (
-        <Marker
-          key={keyOf(marker)}
-          coordinate={toCoordinate(marker.point)}
-          accessibilityLabel={marker.label}
-          zIndex={marker.raised ? 1 : 0}
-          stopPropagation
-          draggable={Boolean(marker.onDrag)}
-          onDragEnd={(drag) => marker.onDrag(pointOf(drag))}
-          onPress={marker.onPress}
-          {...(marker.centred ? CENTRED : STANDING)}
-        >
-          {marker.view}
-        </Marker>
-      ))}
+      <Fragment key={getMarkerListKey(markers)}>
+        {markers.map((marker) => (
+          <Marker
+            key={marker.id}
+            coordinate={toCoordinate(marker.point)}
+            accessibilityLabel={marker.label}
+            zIndex={marker.raised ? 1 : 0}
+            stopPropagation
+            draggable={Boolean(marker.onDrag)}
+            onDragEnd={(drag) => marker.onDrag(pointOf(drag))}
+            onPress={marker.onPress}
+            {...(marker.centred ? CENTRED : STANDING)}
+          >
+            {marker.view}
+          </Marker>
+        ))}
+      </Fragment>
     </NativeMap>
   );
 }

@@ -11,7 +11,7 @@ import { useSearchedArea } from '../../lib/map/useSearchedArea';
 import { loosened } from '../../lib/search/criteria';
 import { useMarkers } from '../../lib/search/useResults';
 import { changeSearch } from '../../lib/search/useSearch';
-import { space } from '../../lib/theme/tokens';
+import { color, space } from '../../lib/theme/tokens';
 import { MapView } from '../map/MapView';
 import { CountBubble, PricePin } from '../map/Pins';
 import { Chip } from '../ui/Chip';
@@ -22,10 +22,12 @@ import { Tag } from '../ui/Tag';
 import { RaisedCards } from './RaisedCards';
 
 const AROUND_ME_KM = 5;
+const ATTRIBUTION_HEIGHT = 24;
 
 export function SearchMap({ request }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const bottomClearance = useBottomClearance();
   const area = useSearchedArea(request);
   const { data, error, isFetching, refetch } = useMarkers(request, area.searched);
   const { locate, locating } = useLocate((position) => area.goTo(areaAround(position, AROUND_ME_KM)));
@@ -70,14 +72,15 @@ export function SearchMap({ request }) {
       <MapView
         area={area.frame}
         markers={markers}
-        style={styles.fill}
+        // The map ends above the tab bar, which would otherwise cover the map provider's attribution.
+        style={[styles.map, { marginBottom: bottomClearance - space.s }]}
         onMove={area.onMove}
         onPress={() => raise(null)}
       />
       <Column centred style={[styles.floating, styles.top]}>
         {hint()}
       </Column>
-      <Column gap="s" style={[styles.floating, { bottom: useBottomClearance() - space.xs }]}>
+      <Column gap="s" style={[styles.floating, { bottom: bottomClearance + ATTRIBUTION_HEIGHT }]}>
         <IconButton
           icon={LocateFixed}
           label={t('discovery.position.mine')}
@@ -93,6 +96,7 @@ export function SearchMap({ request }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  map: { flex: 1, borderBottomWidth: 1, borderColor: color.hairline },
   floating: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
   top: { top: space.m, paddingHorizontal: space.page },
   locate: { alignSelf: 'flex-end', marginRight: space.page },
