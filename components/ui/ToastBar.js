@@ -6,6 +6,7 @@ import { Button } from './Button';
 import { useBottomEdge, useGutter } from './frame';
 import { Row } from './Layout';
 import { Text } from './Text';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 const TIME_TO_READ_MS = 4500;
 const TIME_TO_ACT_MS = 8000;
@@ -15,7 +16,9 @@ const dismiss = () => toastSlot.fill(null);
 export function ToastBar() {
   const toast = useSyncExternalStore(toastSlot.subscribe, toastSlot.read);
   const gutter = useGutter();
-  const place = { left: gutter, right: gutter, bottom: useBottomEdge() + size.tabBar + space.m };
+  // The window is not resized for the keyboard on iOS or on edge-to-edge Android.
+  const bottomOffset = useKeyboardHeight() + useBottomEdge() + size.tabBar + space.m;
+  const position = { left: gutter, right: gutter, bottom: bottomOffset };
 
   useEffect(() => {
     if (!toast) return;
@@ -25,17 +28,17 @@ export function ToastBar() {
   }, [toast]);
   if (!toast) return null;
 
-  function act() {
+  function runAction() {
     dismiss();
     toast.action.onPress();
   }
 
   return (
-    <Row role="status" style={[styles.bar, !toast.action && styles.passive, place]}>
+    <Row role="status" style={[styles.bar, !toast.action && styles.passive, position]}>
       <Text fill style={styles.message}>
         {toast.message}
       </Text>
-      {toast.action && <Button kind="plain" tone="lantern" label={toast.action.label} onPress={act} />}
+      {toast.action && <Button kind="plain" tone="lantern" label={toast.action.label} onPress={runAction} />}
     </Row>
   );
 }
