@@ -7,7 +7,12 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('expo-linking', () => ({ createURL: (path) => `lampion://${path}` }));
+jest.mock('expo-linking', () => ({
+  createURL: (path) => `lampion://${path}`,
+  getLinkingURL: jest.fn(),
+  clearInitialURL: jest.fn(),
+  addEventListener: jest.fn(() => ({ remove() {} })),
+}));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
 jest.mock('react-native-maps', () => {

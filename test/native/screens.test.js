@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure, render, screen, userEvent } from '@testing-library/react-native';
-import { Dimensions, Linking } from 'react-native';
+import { getLinkingURL } from 'expo-linking';
+import { Dimensions } from 'react-native';
 import App from '../../App';
 import { SESSION_KEY, supabase } from '../../lib/backend/client';
 import { queryClient } from '../../lib/cache/queryClient';
@@ -53,7 +54,7 @@ async function launch(login, path) {
   const { id, email, session } = demo[login] ?? {};
   await AsyncStorage.setItem('lampion.user', JSON.stringify({ user: login && { id, email }, welcomed: true }));
   if (session) await AsyncStorage.setItem(SESSION_KEY, JSON.stringify(session));
-  Linking.getInitialURL.mockResolvedValue(`lampion://${typeof path === 'string' ? path : await path()}`);
+  getLinkingURL.mockReturnValue(`lampion://${typeof path === 'string' ? path : await path()}`);
   render(<App />);
 }
 
@@ -81,6 +82,12 @@ test.each(Object.entries(VISITS))('%s opens from a link, at a cold start', async
   await launch(login, path);
   expect((await screen.findAllByText(words))[0]).toBeOnTheScreen();
   expect(appNavigator.getCurrentRoute().name).toBe(route);
+});
+
+test('the payment return URL opens My tickets at a cold start', async () => {
+  await launch('lea', 'back-from-payment');
+  await screen.findAllByText('Upcoming');
+  expect(appNavigator.getCurrentRoute().name).toBe('Tickets');
 });
 
 test('Search switches to the map', async () => {
