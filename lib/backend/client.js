@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createClient } from '@supabase/supabase-js';
 import { missingSettings, settings } from '../settings';
-import { watchedFetch } from './connection';
+import { fetchAndTrackConnection } from './connection';
 
 export const SESSION_KEY = 'lampion.session';
 
@@ -10,5 +10,5 @@ export const supabase = missingSettings.length
   ? null
   : createClient(settings.supabaseUrl, settings.supabaseKey, {
       auth: { storage: AsyncStorage, storageKey: SESSION_KEY, detectSessionInUrl: false },
-      global: { fetch: watchedFetch },
+      global: { fetch: fetchAndTrackConnection },
     });

@@ -30,16 +30,19 @@ export function watchNetwork() {
   return NetInfo.addEventListener(({ isConnected }) => report({ hasNetwork: isConnected !== false }));
 }
 
-export async function watchedFetch(url, options = {}) {
-  const sendsFile = options.body && typeof options.body !== 'string';
-  const deadline = AbortSignal.timeout(sendsFile ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS);
-  const signal = AbortSignal.any([deadline, options.signal].filter(Boolean));
+/** Calls `fetch` with a timeout, and updates the connection state from the result. */
+export async function fetchAndTrackConnection(url, options = {}) {
+  const isUpload = options.body && typeof options.body !== 'string';
+  const timeoutSignal = AbortSignal.timeout(isUpload ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS);
+  const signal = AbortSignal.any([timeoutSignal, options.signal].filter(Boolean));
   try {
     const response = await fetch(url, { ...options, signal });
-    report({ answered: true });
+    // A response overrides NetInfo, which can miss a reconnection while the app is in the background.
+    report({ hasNetwork: true, answered: true });
     return response;
   } catch (error) {
-    if (!options.signal?.aborted) report({ answered: false });
+    // Failures while `hasNetwork` is false are not recorded, so the app is online as soon as NetInfo reconnects.
+    if (state.hasNetwork && !options.signal?.aborted) report({ answered: false });
     throw error;
   }
 }

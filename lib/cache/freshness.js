@@ -1,6 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
-import { hasNetwork, isOnline, watchConnection } from '../backend/connection';
+import { isOnline, watchConnection } from '../backend/connection';
 import { pingServer } from '../backend/ping';
 import { queryClient } from './queryClient';
 
@@ -17,7 +17,7 @@ export function keepCacheFresh() {
   });
 
   const pinging = setInterval(() => {
-    if (hasNetwork() && !isOnline() && focusManager.isFocused()) pingServer();
+    if (!isOnline() && focusManager.isFocused()) pingServer();
   }, PING_EVERY_MS);
 
   return () => {
