@@ -151,6 +151,32 @@ test('a cover photo whose upload failed is uploaded after an app restart', async
   expect(await cover.metadata()).toMatchObject({ width: 800, height: 600 });
 });
 
+test.describe('with an approximate device location', () => {
+  test.use({ permissions: ['geolocation'], geolocation: { latitude: 48.11134, longitude: -1.68002, accuracy: 3000 } });
+
+  let organiser;
+
+  test.beforeEach(async ({ app }) => {
+    organiser = await createOrganiser();
+    await app.open('/hosting/edit', { as: organiser });
+    await app.button(/^Town/).click();
+    await app.button(/^I am here/).click();
+    await sheetClosed(app);
+  });
+
+  test('"I am here" selects the town without an exact point', async ({ app }) => {
+    await app.button('Save draft').click();
+    await expect(app.text('Draft saved.')).toBeVisible();
+    expect(await eventsOf(organiser)).toMatchObject([{ city: 'Rennes', point_is_approximate: true }]);
+  });
+
+  test('the pin sheet explains why it cannot use the location', async ({ app }) => {
+    await app.button(/^Place the pin/).click();
+    await app.button('I am here').click();
+    await expect(app.text('Your phone only gives a rough location')).toBeVisible();
+  });
+});
+
 test('an incomplete event says what it lacks, and is saved, reopened and deleted as a draft', async ({
   app,
   page,

@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useTranslation } from 'react-i18next';
-import { locateDevice } from '../../../lib/location/locateDevice';
+import { AppError } from '../../../lib/AppError';
+import { locateVenuePoint } from '../../../lib/location/locateDevice';
 import { PinPicker } from '../../map/PinPicker';
 import { Button } from '../../ui/Button';
 import { Column, Row } from '../../ui/Layout';
@@ -9,9 +10,15 @@ import { ErrorNotice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 
+async function locatePin() {
+  const { point, isPrecise } = await locateVenuePoint();
+  if (!isPrecise) throw new AppError('location_imprecise');
+  return point;
+}
+
 export function PinSheet({ venue: { town, point }, visible, onChange, onClose }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'hosting.venue' });
-  const locating = useMutation({ mutationFn: () => locateDevice(), onSuccess: (here) => onChange(here) });
+  const locating = useMutation({ mutationFn: locatePin, onSuccess: (devicePoint) => onChange(devicePoint) });
   return (
     <Sheet
       title={t('pin')}

@@ -9,7 +9,7 @@ import { useProfile } from '../../../lib/account/useAccount';
 import { AppError } from '../../../lib/AppError';
 import { splitAddress } from '../../../lib/hosting/splitAddress';
 import { useVenueSearch } from '../../../lib/hosting/useVenueSearch';
-import { locateDevice } from '../../../lib/location/locateDevice';
+import { locateVenuePoint } from '../../../lib/location/locateDevice';
 import { townLabel } from '../../../lib/towns/townLabel';
 import { findTownAt } from '../../../lib/towns/townsRepository';
 import { LinkRow } from '../../ui/LinkRow';
@@ -23,10 +23,10 @@ import { Spinner } from '../../ui/Spinner';
 import { Text } from '../../ui/Text';
 
 async function locateVenue() {
-  const point = await locateDevice();
+  const { point, isPrecise } = await locateVenuePoint();
   const town = await findTownAt(point);
   if (!town) throw new AppError('venue_outside_france');
-  return { town, point };
+  return isPrecise ? { town, point } : { town };
 }
 
 const TownRow = ({ town, street, onPick }) => (

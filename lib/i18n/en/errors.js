@@ -32,6 +32,7 @@ export default {
 
   // Discovery
   location_refused: 'Lampion has no access to your location. Allow it in your settings, or choose a town.',
+  location_imprecise: 'Your phone only gives a rough location. Turn on precise location, or place the pin yourself.',
   location_unavailable: 'Your location could not be found. Try again, or choose a town.',
   saved_searches_limit: 'You can keep 10 searches. Forget one to save another.',
   calendar_unavailable: 'Your calendar could not be opened.',

@@ -33,6 +33,8 @@ export default {
   // Discovery
   location_refused:
     'Lampion n’a pas accès à votre position. Autorisez-la dans vos réglages, ou choisissez une commune.',
+  location_imprecise:
+    'Votre position est trop approximative. Activez la position exacte, ou placez le repère vous-même.',
   location_unavailable: 'Votre position est introuvable. Réessayez, ou choisissez une commune.',
   saved_searches_limit: 'Vous pouvez garder 10 recherches. Oubliez-en une pour enregistrer celle-ci.',
   calendar_unavailable: 'Impossible d’ouvrir votre agenda.',
