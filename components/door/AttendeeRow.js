@@ -17,7 +17,7 @@ export function AttendeeRow({ ticket, busy, onOpen, onCheckIn }) {
       <LinkRow
         leading={<Avatar person={ticket.holder} />}
         title={name}
-        detail={ticketLine(ticket)}
+        detail={ticket.isHolderBarred ? `${ticketLine(ticket)} · ${t('barred')}` : ticketLine(ticket)}
         arrow={null}
         style={styles.holder}
         onPress={onOpen}

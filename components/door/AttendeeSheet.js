@@ -12,6 +12,7 @@ import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { RefundPanel } from './RefundPanel';
 import { StatusTag, VerifiedTag } from './TicketTags';
+import { UnbarPanel } from './UnbarPanel';
 
 /** One ticket and what its organiser can do with it. `desk` comes from `useCheckIn`. */
 export function AttendeeSheet({ visible, eventId, ticket, refundsOpen, desk, onClose }) {
@@ -38,6 +39,7 @@ export function AttendeeSheet({ visible, eventId, ticket, refundsOpen, desk, onC
       {ticket.status === 'used' && (
         <Button kind="outlined" icon={Undo2} label={t('undo')} busy={busy} onPress={thenClose(desk.undo)} />
       )}
+      {ticket.isHolderBarred && <UnbarPanel eventId={eventId} ticket={ticket} onUnbarred={onClose} />}
       {isLive && refundsOpen && <RefundPanel eventId={eventId} ticket={ticket} onRefunded={onClose} />}
       {isLive && !refundsOpen && <Notice message={explain('refunds_closed')} />}
     </Sheet>

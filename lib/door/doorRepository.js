@@ -16,3 +16,5 @@ export const checkInTicket = (ticketId, scanId) => invoke('door/check-in', { tic
 export const undoCheckIn = (ticketId) => invoke('door/undo', { ticketId });
 
 export const refundTicket = (ticketId, bar) => invoke('orders/refund-ticket', { ticketId, bar });
+
+export const unbarGuest = (ticketId) => invoke('orders/unbar-guest', { ticketId });

@@ -27,6 +27,8 @@ export function useAttendees(eventId, { typed, status }) {
   );
 }
 
+export const refreshAttendees = (eventId) => queryClient.invalidateQueries({ queryKey: listsOf(eventId) });
+
 /** Redraws one ticket where it is listed: fetching again would reload every page scrolled through. */
 export function showTicket(eventId, ticket) {
   const lists = { queryKey: listsOf(eventId) };

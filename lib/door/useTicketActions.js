@@ -1,9 +1,9 @@
 import { useMutation, useMutationState } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { toast, toastError } from '../feedback/toast';
-import { checkInTicket, refundTicket, undoCheckIn } from './doorRepository';
+import { checkInTicket, refundTicket, unbarGuest, undoCheckIn } from './doorRepository';
 import { clearPendingScans, sendWithScanId } from './pendingScans';
-import { showTicket } from './useAttendees';
+import { refreshAttendees, showTicket } from './useAttendees';
 import { refreshDoor, showArrivals } from './useDoor';
 import { describeVerdict, holderName } from './wording';
 
@@ -50,11 +50,23 @@ export function useCheckIn(eventId) {
 
 export const useRefund = (eventId, ticket, onRefunded) =>
   useMutation({
-    mutationFn: (bar) => refundTicket(ticket.id, bar),
-    onSuccess() {
+    mutationFn: (shouldBarHolder) => refundTicket(ticket.id, shouldBarHolder),
+    onSuccess(_response, shouldBarHolder) {
       clearPendingScans();
       showTicket(eventId, { ...ticket, status: 'refunded' });
+      // `isHolderBarred` also changes on the holder's other tickets.
+      if (shouldBarHolder) refreshAttendees(eventId);
       onRefunded();
     },
     onSettled: () => void refreshDoor(eventId),
   });
+
+export function useUnbarGuest(eventId, ticket, onUnbarred) {
+  return useMutation({
+    mutationFn: () => unbarGuest(ticket.id),
+    onSuccess() {
+      refreshAttendees(eventId);
+      onUnbarred();
+    },
+  });
+}

@@ -90,7 +90,22 @@ begin
   return private.take_ticket_back(ticket, 'by_organiser');
 end $$;
 
-grant execute on function public.return_ticket, public.refund_ticket to service_role;
+-- Lets the holder of `ticket_id` book its event again. `actor` must be the event's organiser. Idempotent.
+create function public.unbar_guest(actor uuid, ticket_id uuid) returns void
+language plpgsql security definer set search_path = '' as $$
+declare
+  ticket public.tickets;
+begin
+  perform private.require_active_member(actor);
+  select * into ticket from public.tickets where id = ticket_id;
+  if not exists (select from public.events where id = ticket.event_id and organiser_id = actor) then
+    perform private.refuse('ticket_not_found', 404);
+  end if;
+
+  delete from public.barred_guests where event_id = ticket.event_id and user_id = ticket.holder_id;
+end $$;
+
+grant execute on function public.return_ticket, public.refund_ticket, public.unbar_guest to service_role;
 
 -- For an account being deleted. Its orders stay paid, so cancelling the event later still refunds them.
 create function private.give_up_tickets(person uuid) returns void

@@ -52,8 +52,8 @@ begin
     'expected', event.sold_count);
 end $$;
 
--- A ticket as its organiser sees it: never its signed code.
-create function private.attendee(ticket public.tickets, zone text) returns jsonb
+-- Serialises `ticket` for the event's organiser. The signed code is deliberately omitted.
+create function private.build_attendee_json(ticket public.tickets, time_zone text) returns jsonb
 language plpgsql stable as $$
 begin
   return (
@@ -62,11 +62,13 @@ begin
       'serial', ticket.serial,
       'status', ticket.status,
       'checkedInAt', ticket.checked_in_at,
-      'localCheckIn', private.wall_time(ticket.checked_in_at, zone),
-      'placeInOrder', (select count(*) from public.tickets where order_id = booking.id and serial <= ticket.serial),
+      'localCheckIn', private.wall_time(ticket.checked_in_at, time_zone),
+      'positionInOrder', (select count(*) from public.tickets where order_id = booking.id and serial <= ticket.serial),
       'orderSize', booking.quantity,
       'priceCents', booking.amount_cents / booking.quantity,
-      'holder', private.public_face(holder))
+      'holder', private.public_face(holder),
+      'isHolderBarred', exists (
+        select from public.barred_guests where event_id = ticket.event_id and user_id = ticket.holder_id))
     from public.orders booking, public.profiles holder
     where booking.id = ticket.order_id and holder.id = ticket.holder_id);
 end $$;
@@ -116,7 +118,7 @@ begin
       order by holder_key, serial limit page_size + 1)
     select jsonb_build_object(
       'attendees', array(
-        select private.attendee(ticket, event.time_zone) from page where place <= page_size order by place),
+        select private.build_attendee_json(ticket, event.time_zone) from page where place <= page_size order by place),
       'next', (
         select serial || ' ' || holder_key from page
         where place = page_size and exists (select from page where place > page_size)),

@@ -43,7 +43,8 @@ begin
   return jsonb_build_object(
     'result', case scan.found_status when 'valid' then 'valid' when 'used' then 'already_used' else 'invalid' end,
     'reason', nullif(ticket.status, 'used'),
-    'ticket', private.attendee(ticket, event.time_zone) || jsonb_build_object('shortCode', ticket.short_code),
+    'ticket', private.build_attendee_json(ticket, event.time_zone)
+      || jsonb_build_object('shortCode', ticket.short_code),
     'arrivals', private.arrivals(event));
 end $$;
 
@@ -121,7 +122,7 @@ declare
 begin
   update public.tickets set status = 'valid', checked_in_at = null where id = ticket_id and status = 'used';
   return jsonb_build_object(
-    'ticket', (select private.attendee(tickets, event.time_zone) from public.tickets where id = ticket_id),
+    'ticket', (select private.build_attendee_json(tickets, event.time_zone) from public.tickets where id = ticket_id),
     'arrivals', private.arrivals(event));
 end $$;
 

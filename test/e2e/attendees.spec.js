@@ -70,8 +70,22 @@ test('one ticket of two is refunded and its holder barred, after a failure that 
   await expect(app.text('Camille will not be able to book this event again.')).toBeVisible();
   await app.button('Refund').click();
 
-  await expect(app.button(/Ticket 2 of 2 Refunded/)).toBeVisible();
+  await expect(app.button(/Ticket 2 of 2 · Barred Refunded/)).toBeVisible();
   await expect(app.text('0 / 1 arrived')).toBeVisible();
   await expect.poll(() => refundsOf(order)).toEqual([1500]);
   expect(await refusalOf(placeOrder(guest, event))).toBe('guest_barred');
+});
+
+test('a barred guest is unbarred from their refunded ticket', async ({ app }) => {
+  const [organiser, guest] = await Promise.all([createOrganiser(), createGuest()]);
+  const event = await createEvent({ organiser });
+  const [ticket] = await giveTickets(guest, event);
+  await organiser.invoke('orders/refund-ticket', { ticketId: ticket.id, bar: true });
+
+  await app.open(`/door/${event.id}/attendees`, { as: organiser });
+  await app.button(/No\. 1 · Barred/).click();
+  await app.button('Allow booking again').click();
+
+  await expect(app.text('Camille can book this event again.')).toBeVisible();
+  await expect(app.text('No. 1 · Barred')).toBeHidden();
 });

@@ -85,3 +85,15 @@ test('attendees', async ({ app, shoot }) => {
   await expect(app.heading('Pas encore de réservation')).toBeVisible();
   await shoot('door-attendees-empty');
 });
+
+test('barred attendee', async ({ app, shoot }) => {
+  const { organiser, event, tickets } = await busyDoor();
+  await organiser.invoke('orders/refund-ticket', { ticketId: tickets[1].id, bar: true });
+  await app.open(`/door/${event.id}/attendees`, { as: organiser });
+  await app.field('Nom ou numéro de billet').fill('lea');
+  await expect(app.text('Ne peut plus réserver')).toHaveCount(2);
+  await shoot('door-attendees-barred');
+  await app.button(/Billet 2 sur 2/).click();
+  await expect(app.button('Autoriser à réserver')).toBeInViewport();
+  await shoot('door-attendee-barred');
+});

@@ -49,7 +49,7 @@ export default {
   },
   ticket: {
     serial: 'No. {{serial}}',
-    place: 'Ticket {{placeInOrder}} of {{orderSize}}',
+    position: 'Ticket {{positionInOrder}} of {{orderSize}}',
     checkedInAt: 'Checked in at {{time}}',
     checkedInOn: 'Checked in on {{day}} at {{time}}',
     valid: 'Not here yet',
@@ -68,6 +68,7 @@ export default {
     letIn: 'Check in',
     undo: 'Undo the check-in',
     undone: 'Check-in undone for {{name}}',
+    barred: 'Barred',
     nobody: {
       title: 'No bookings yet',
       message: 'Share your event. Guests show up here as soon as they book.',
@@ -78,6 +79,11 @@ export default {
       message: 'Tickets bear the name of whoever booked them. You can also search by ticket number.',
       action: 'Show everyone',
     },
+  },
+  unbar: {
+    notice: 'You barred {{name}} from booking this event.',
+    action: 'Allow booking again',
+    done: '{{name}} can book this event again.',
   },
   refund: {
     bar: 'Also bar from booking again',

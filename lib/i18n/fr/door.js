@@ -50,7 +50,7 @@ export default {
   },
   ticket: {
     serial: 'N° {{serial}}',
-    place: 'Billet {{placeInOrder}} sur {{orderSize}}',
+    position: 'Billet {{positionInOrder}} sur {{orderSize}}',
     checkedInAt: 'Entrée à {{time}}',
     checkedInOn: 'Entrée le {{day}} à {{time}}',
     valid: 'Pas encore là',
@@ -69,6 +69,7 @@ export default {
     letIn: 'Valider l’entrée',
     undo: 'Annuler l’entrée',
     undone: 'Entrée annulée pour {{name}}',
+    barred: 'Ne peut plus réserver',
     nobody: {
       title: 'Pas encore de réservation',
       message: 'Partagez votre événement : vos invités s’afficheront ici dès qu’ils auront réservé.',
@@ -79,6 +80,11 @@ export default {
       message: 'Un billet porte le nom de la personne qui l’a réservé. Vous pouvez aussi chercher son numéro.',
       action: 'Voir tout le monde',
     },
+  },
+  unbar: {
+    notice: 'Vous avez empêché {{name}} de réserver cet événement.',
+    action: 'Autoriser à réserver',
+    done: '{{name}} peut de nouveau réserver cet événement.',
   },
   refund: {
     bar: 'Empêcher aussi de réserver',

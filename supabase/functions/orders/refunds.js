@@ -15,6 +15,10 @@ export const refundRoutes = {
     writesOutbox: true,
     run: ({ userId, input }) => transact('refund_ticket', { actor: userId, ticket_id: input.ticketId, bar: input.bar }),
   },
+  'unbar-guest': {
+    input: oneTicket,
+    run: ({ userId, input }) => transact('unbar_guest', { actor: userId, ticket_id: input.ticketId }),
+  },
   'cancel-preview': {
     input: ownEvent,
     run: ({ userId, input }) => transact('preview_cancellation', { actor: userId, event_id: input.eventId }),

@@ -164,7 +164,7 @@ export const SERVER_RPCS = `
   open_invitation reopen_invitation read_event_link switch_event_link replace_event_link
   start_hosting save_event delete_draft payout_account attach_payout_account record_payout_status
   create_order payment_terms attach_payment review_order record_payment begin_transfer record_transfer
-  return_ticket refund_ticket preview_cancellation cancel_own_event prepare_wallet_pass
+  return_ticket refund_ticket unbar_guest preview_cancellation cancel_own_event prepare_wallet_pass
   scan_ticket check_in_ticket undo_check_in
   submit_identity report_event block_organiser unblock_organiser preview_account_deletion delete_account
   send_support_message mark_support_thread_read reply_to_support_thread close_support_thread
@@ -208,6 +208,7 @@ export const ROUTES = {
   'orders/abandon': [HOLDER, orderId],
   'orders/return-ticket': [HOLDER, ticketId],
   'orders/refund-ticket': [ORGANISER, (s) => ({ ...ticketId(s), bar: true })],
+  'orders/unbar-guest': [ORGANISER, ticketId],
   'orders/cancel-preview': [ORGANISER, eventId],
   'orders/cancel-event': [ORGANISER, eventId],
   'payments/availability': [EVERYONE],

@@ -45,7 +45,7 @@ test('a ticket is valid once, then already used, with the time at which it came 
   const first = await scan(second.code);
   expect(first).toMatchObject({
     result: 'valid',
-    ticket: { status: 'used', placeInOrder: 2, orderSize: 2, holder: { name: 'Léa', verified: true } },
+    ticket: { status: 'used', positionInOrder: 2, orderSize: 2, holder: { name: 'Léa', verified: true } },
     arrivals: { arrived: 1, expected: 2 },
   });
   expect(first.ticket.localCheckIn).toMatch(/T\d\d:\d\d$/);
