@@ -106,3 +106,11 @@ test('a theme that was seen opens after a cold start offline', async ({ app }) =
   await expect(app.text(/^\d+ events$/)).toBeVisible();
   await expect(app.text('Offline · showing what is saved')).toBeVisible();
 });
+
+test('a theme that was never opened shows its name offline', async ({ app }) => {
+  await app.open('/');
+  await expect(app.link(/^Sport/)).toBeVisible();
+  await app.restartOffline();
+  await app.link(/^Sport/).click();
+  await expect(app.heading('Sport')).toBeVisible();
+});
