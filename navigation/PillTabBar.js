@@ -17,6 +17,8 @@ import { useReducedMotion } from '../lib/theme/useReducedMotion';
 const ICONS = { Browse: House, Search, Tickets: Ticket, Favourites: Heart, Profile: UserRound };
 const MAX_WIDTH = 460;
 const RIM = 5;
+// The "tab" role maps to no VoiceOver trait.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 function Capsule({ index, width }) {
   const [place] = useState(() => new Animated.Value(index));
@@ -49,7 +51,7 @@ export function PillTabBar({ state, navigation }) {
 
   return (
     <View style={[styles.dock, { paddingBottom: useBottomEdge() }]}>
-      <Fade height="100%" />
+      <Fade />
       <View role="tablist" style={[styles.pill, { width }]}>
         <Capsule index={state.index} width={(width - 2 * (RIM + 1)) / state.routes.length} />
         {state.routes.map((route, index) => {
@@ -58,7 +60,7 @@ export function PillTabBar({ state, navigation }) {
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={current}
               style={styles.tab}
               onPress={() => open(route, current)}

@@ -13,7 +13,8 @@ const fadeAndRise = ({ current: { progress } }) => ({
 
 // Without `flex`, a card in a browser grows with its content instead of scrolling.
 const FRAME = { headerShown: false, cardStyle: { flex: 1 } };
-const STILL = { ...FRAME, animation: 'none' };
+// `animation: 'none'` would otherwise disable the iOS swipe-back gesture.
+const STILL = { ...FRAME, animation: 'none', gestureEnabled: Platform.OS === 'ios' };
 const MOVING = { ...FRAME, transitionSpec: { open: timing, close: timing }, cardStyleInterpolator: fadeAndRise };
 
 // In a browser the stack hides covered screens from the keyboard only when it does not animate.

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useOfflineAnnouncement } from '../components/ui/OfflineNotice';
 import { watchUser } from '../lib/account/authRepository';
 import { switchUser } from '../lib/account/session';
 import { useFreshAccount } from '../lib/account/useAccount';
@@ -20,5 +21,6 @@ export function BackgroundWork() {
   useFavouritesUpkeep();
   useLanguageSync();
   usePush(openPath);
+  useOfflineAnnouncement();
   return null;
 }

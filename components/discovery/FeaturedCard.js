@@ -28,7 +28,7 @@ export const FeaturedCard = memo(function FeaturedCard({ event, width }) {
           <Tag smoked icon={Sparkles} tone="lantern" label={t('event.teamPick')} />
         </Row>
         <Column gap="xs" style={styles.words}>
-          <Fade height="100%" quick />
+          <Fade quick />
           <Text variant="heading" role="none" numberOfLines={2}>
             {event.title}
           </Text>

@@ -30,7 +30,7 @@ function ThemeTile({ theme }) {
       <EventCover event={themeCover(theme.slug)} style={StyleSheet.absoluteFill} />
       {theme.count > 0 && <Tag smoked label={format.cappedCount(theme.count)} style={styles.count} />}
       <View style={styles.name}>
-        <Fade height="100%" quick />
+        <Fade quick />
         <Text variant="labelStrong" maxFontSizeMultiplier={1.3}>
           {format.themeName(theme)}
         </Text>

@@ -9,6 +9,7 @@ import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
+import { useAnnouncement } from '../ui/useAnnouncement';
 
 const LOOKS = {
   none: { icon: ShieldUser, tone: 'lantern' },
@@ -46,6 +47,7 @@ export function IdentityTag({ status }) {
 export function IdentityStatus({ status, compact }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'safety.identity' });
   const [title, message] = [t(`${status}.title`), t(`${status}.message`)];
+  useAnnouncement(compact ? null : title);
   return compact ? (
     <Column gap="m">
       <Row gap="m">

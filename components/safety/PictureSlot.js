@@ -15,6 +15,7 @@ import { fieldBox } from '../ui/Field';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
+import { useAnnouncement } from '../ui/useAnnouncement';
 
 const KINDS = { id: { icon: IdCard, camera: 'back' }, selfie: { icon: ScanFace, camera: 'front' } };
 
@@ -24,6 +25,8 @@ export function PictureSlot({ kind, picture, error, onPick }) {
   const picking = usePicturePicking(onPick);
   const { icon, camera } = KINDS[kind];
   const name = t(`${kind}.name`);
+  const errorMessage = error ? explain(error) : null;
+  useAnnouncement(errorMessage);
   const button = { kind: 'outlined', small: true, style: styles.button };
   return (
     <Card role="group" aria-label={name} padding="m" style={Boolean(error) && fieldBox.invalid}>
@@ -38,7 +41,7 @@ export function PictureSlot({ kind, picture, error, onPick }) {
         <Column fill>
           <Text variant="strong">{name}</Text>
           <Text variant="label" tone={error ? 'bad' : 'secondary'} role={error ? 'alert' : undefined}>
-            {error ? explain(error) : t(`${kind}.hint`)}
+            {errorMessage ?? t(`${kind}.hint`)}
           </Text>
         </Column>
         {picture && <Icon icon={CircleCheck} tone="good" />}

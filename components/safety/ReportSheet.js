@@ -17,6 +17,7 @@ import { ErrorNotice, Notice } from '../ui/Notice';
 import { RowGroup } from '../ui/RowGroup';
 import { Sheet } from '../ui/Sheet';
 import { TextField } from '../ui/TextField';
+import { useAnnouncement } from '../ui/useAnnouncement';
 import { EmergencyNumbers } from './EmergencyNumbers';
 
 const REASON_ICONS = { scam: BadgeEuro, unsafe: TriangleAlert, inappropriate: EyeOff, other: Ellipsis };
@@ -54,6 +55,7 @@ function Questions({ form: { report, change, noteError } }) {
 function Thanks({ reason, organiser, onBlocked }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'safety' });
   const block = useBlockOrganiser();
+  useAnnouncement(t('report.thanks'));
   return (
     <>
       <Notice role="status" icon={CircleCheck} tone="good" title={t('report.thanks')} message={t('report.next')} />

@@ -1,7 +1,7 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 import { rememberText } from '../../lib/search/pastSearches';
 import { changeSearch, searchOpening } from '../../lib/search/useSearch';
@@ -9,6 +9,8 @@ import { routeInText } from '../../lib/sharing/readLink';
 import { SearchInput } from '../ui/SearchInput';
 
 const TYPING_PAUSE_MS = 120;
+// Android does not open the keyboard for an input that is focused before its screen is attached to the window.
+const FOCUS_DELAY_MS = Platform.OS === 'android' ? 100 : 0;
 
 /** Searches as one types, and opens a link that is pasted. A keystroke redraws nothing but the field. */
 export function SearchField({ text }) {
@@ -23,7 +25,9 @@ export function SearchField({ text }) {
 
   useFocusEffect(
     useCallback(() => {
-      if (searchOpening.take('typing')) input.current.focus();
+      if (!searchOpening.take('typing')) return undefined;
+      const timer = setTimeout(() => input.current.focus(), FOCUS_DELAY_MS);
+      return () => clearTimeout(timer);
     }, []),
   );
 

@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useFormat } from '../../lib/format/useFormat';
 import { space } from '../../lib/theme/tokens';
@@ -46,6 +46,13 @@ export function EventSummary({ event }) {
 
 export function QuantityStepper({ event, quantity, max, locked, onChange }) {
   const t = useWords();
+
+  function changeQuantity(newQuantity) {
+    onChange(newQuantity);
+    // iOS has no live regions.
+    AccessibilityInfo.announceForAccessibility(String(newQuantity));
+  }
+
   return (
     <Card>
       <Row spread wrap>
@@ -59,9 +66,9 @@ export function QuantityStepper({ event, quantity, max, locked, onChange }) {
             icon={Minus}
             label={t('fewer')}
             disabled={locked || quantity <= 1}
-            onPress={() => onChange(quantity - 1)}
+            onPress={() => changeQuantity(quantity - 1)}
           />
-          <Text variant="bigFigure" role="status" aria-live="polite" centred style={styles.quantity}>
+          <Text variant="bigFigure" role="status" centred style={styles.quantity}>
             {quantity}
           </Text>
           <IconButton
@@ -69,7 +76,7 @@ export function QuantityStepper({ event, quantity, max, locked, onChange }) {
             icon={Plus}
             label={t('more')}
             disabled={locked || quantity >= max}
-            onPress={() => onChange(quantity + 1)}
+            onPress={() => changeQuantity(quantity + 1)}
           />
         </Row>
       </Row>

@@ -2,10 +2,13 @@ import { StyleSheet } from 'react-native';
 import { Badge } from 'react-native-paper';
 import { color, font } from '../../lib/theme/tokens';
 
+const BADGE_SIZE = 20;
+
 export function CountBadge({ count, style }) {
   if (!count) return null;
+  // Paper's Badge has a fixed height, which clips scaled text.
   return (
-    <Badge size={20} style={[styles.badge, style]}>
+    <Badge size={BADGE_SIZE} allowFontScaling={false} style={[styles.badge, style]}>
       {count > 99 ? '99+' : count}
     </Badge>
   );
@@ -18,6 +21,7 @@ const styles = StyleSheet.create({
     color: color.page,
     fontFamily: font.strong,
     fontSize: 11,
+    lineHeight: BADGE_SIZE,
     pointerEvents: 'none',
   },
 });

@@ -6,6 +6,14 @@ import { space, tint } from '../../lib/theme/tokens';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+
+/** Call once for the whole app: every mounted screen renders its own OfflineNotice. */
+export function useOfflineAnnouncement() {
+  const { t } = useTranslation();
+  const isOnline = useOnline();
+  useAnnouncement(isOnline ? null : t('common.offline'));
+}
 
 export function OfflineNotice({ topInset = 0 }) {
   const { t } = useTranslation();

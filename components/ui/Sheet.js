@@ -46,7 +46,7 @@ export function Sheet({ visible, onClose, title, action, top, footer, tall, chil
       aria-hidden={covered}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.window}>
+      <KeyboardAvoidingView behavior="padding" style={styles.window} onAccessibilityEscape={onClose}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
 
         <SheetPanel open={visible} tall={tall} onDismiss={onClose}>

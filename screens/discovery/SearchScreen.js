@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { ActiveFilters } from '../../components/search/ActiveFilters';
 import { FilterButton } from '../../components/search/FilterButton';
 import { FilterSheet } from '../../components/search/filters/FilterSheet';
+import { ResultCount } from '../../components/search/ResultCount';
 import { ResultList } from '../../components/search/ResultList';
 import { SearchField } from '../../components/search/SearchField';
 import { SearchMap } from '../../components/search/SearchMap';
@@ -16,8 +17,6 @@ import { useGutter } from '../../components/ui/frame';
 import { Column, Row } from '../../components/ui/Layout';
 import { Screen } from '../../components/ui/Screen';
 import { Segments } from '../../components/ui/Segments';
-import { Text } from '../../components/ui/Text';
-import { useFormat } from '../../lib/format/useFormat';
 import { activeFilters } from '../../lib/search/criteria';
 import { useResults } from '../../lib/search/useResults';
 import { searchOpening, useRequest, useSearch, useSearchAddress, useSearchPosition } from '../../lib/search/useSearch';
@@ -25,7 +24,6 @@ import { space } from '../../lib/theme/tokens';
 
 export default function SearchScreen() {
   const { t } = useTranslation();
-  const format = useFormat();
   useSearchAddress();
   const search = useSearch();
   useSearchPosition(search);
@@ -55,9 +53,7 @@ export default function SearchScreen() {
         <ActiveFilters search={search} />
         <Row gap={null}>
           <Row fill wrap gap={null}>
-            <Text variant="labelStrong" role="status">
-              {total !== undefined && format.eventCount(total)}
-            </Text>
+            <ResultCount total={total} />
             {view === 'list' && total > 1 && <SortButton search={search} />}
           </Row>
           <Segments label={t('discovery.search.view')} options={views} value={view} compact onChange={setView} />
