@@ -21,12 +21,18 @@ async function resolveOrder(orderId, outcome) {
   return outcome === 'timeout' && order.failure === 'abandoned' ? { ...order, failure: 'timeout' } : order;
 }
 
-async function pay({ id, amountCents }, title, confirm) {
-  const outcome = await confirm({ ...(await createPayment(id)), amountCents, title });
-  return resolveOrder(id, outcome).catch((cause) => {
-    throw new AppError('payment_unconfirmed', { cause });
-  });
+// The buyer may already have been charged, so a failed request must not be reported as a failed payment.
+function throwUnconfirmedError(cause) {
+  throw new AppError('payment_unconfirmed', { cause });
 }
+
+async function payOrder({ id, amountCents }, title, confirm) {
+  const outcome = await confirm({ ...(await createPayment(id)), amountCents, title });
+  return resolveOrder(id, outcome).catch(throwUnconfirmedError);
+}
+
+/** Resolves to the order whose payment page closed after `confirm()` had already returned `'unknown'`. */
+export const resolveClosedPayment = (orderId) => resolveOrder(orderId, 'closed').catch(throwUnconfirmedError);
 
 /** Resolves to the order as it ends. An attempt whose end was never seen may have been paid, so that is asked first. */
 export async function buyTickets(event, quantity, confirm) {
@@ -41,5 +47,5 @@ export async function buyTickets(event, quantity, confirm) {
   if (order.status !== 'pending') return order;
 
   await rememberPurchase({ ...attempt, orderId: order.id });
-  return pay(order, event.title, confirm);
+  return payOrder(order, event.title, confirm);
 }

@@ -16,21 +16,21 @@ import { useCheckout } from '../../lib/tickets/useCheckout';
 function Checkout({ event, navigation }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'tickets.checkout' });
   const format = useFormat();
-  const [wanted, setWanted] = useState(null);
-  const { buy, buying, error } = useCheckout(event, (order) => {
+  const [selectedQuantity, setSelectedQuantity] = useState(null);
+  const { startCheckout, activeQuantity, error } = useCheckout(event, (order) => {
     navigation.replace('Ticket', { orderId: order.id });
     offerPush();
   });
 
   const max = maxQuantity(event);
-  const quantity = buying ?? Math.max(1, Math.min(wanted ?? event.heldSeats ?? 1, max));
-  const refusal = buying ? null : whyNotBookable(event);
+  const quantity = activeQuantity ?? Math.max(1, Math.min(selectedQuantity ?? event.heldSeats ?? 1, max));
+  const refusal = activeQuantity ? null : whyNotBookable(event);
   const action = event.priceCents
     ? { icon: Lock, label: t('pay', { amount: format.money(event.priceCents * quantity) }) }
     : { label: t('getFree', { count: quantity }) };
-  function pay() {
-    setWanted(quantity);
-    buy(quantity);
+  function submitOrder() {
+    setSelectedQuantity(quantity);
+    startCheckout(quantity);
   }
 
   const footer = (
@@ -39,7 +39,7 @@ function Checkout({ event, navigation }) {
       {event.bookingRefusal === 'verification_required' ? (
         <Button label={t('verifyFirst')} onPress={() => navigation.replace('VerifyIdentity', { eventId: event.id })} />
       ) : (
-        !refusal && <Button {...action} busy={Boolean(buying)} onPress={pay} />
+        !refusal && <Button {...action} busy={Boolean(activeQuantity)} onPress={submitOrder} />
       )}
     </>
   );
@@ -47,7 +47,13 @@ function Checkout({ event, navigation }) {
     <Screen title={t('title')} footer={footer}>
       <Column gap="m">
         <EventSummary event={event} />
-        <QuantityStepper event={event} quantity={quantity} max={max} locked={Boolean(buying)} onChange={setWanted} />
+        <QuantityStepper
+          event={event}
+          quantity={quantity}
+          max={max}
+          locked={Boolean(activeQuantity)}
+          onChange={setSelectedQuantity}
+        />
         <Total priceCents={event.priceCents} quantity={quantity} />
         <Terms event={event} />
       </Column>
