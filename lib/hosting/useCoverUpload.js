@@ -10,26 +10,37 @@ import { deletePendingCover, getPendingCoverUri, savePendingCover } from './pend
 const FULL = { maxEdge: 1280, aspect: 4 / 3 };
 const CARD = { maxEdge: 560 };
 
-// The SDK does not count the bytes it sends, so progress moves a step at a time.
+// The Storage SDK emits no progress events, so `onProgress` is called once per step.
 async function uploadCover(picture, onProgress) {
-  onProgress({ share: 0.1 });
+  onProgress({ fraction: 0.1 });
   const full = await redrawPicture(picture, FULL);
   const card = await redrawPicture(full, CARD);
   const path = newPicturePath();
-  onProgress({ share: 0.35, uri: card.uri });
+  onProgress({ fraction: 0.35, uri: card.uri });
   await uploadPicture('covers', cardPathOf(path), card);
-  onProgress({ share: 0.65, uri: card.uri });
+  onProgress({ fraction: 0.65, uri: card.uri });
   return uploadPicture('covers', path, full);
 }
 
 const isRetryableError = (error) => error.code !== 'image_unreadable';
 
+/** Resolves to the URI to upload: that of the saved copy, or `sourceUri` if the disk is full. */
+async function persistPhoto(eventId, sourceUri) {
+  try {
+    await savePendingCover(eventId, sourceUri);
+    return await getPendingCoverUri(eventId);
+  } catch (error) {
+    reportCrash(error);
+    return sourceUri;
+  }
+}
+
 /**
  * Uploads the selected cover photo while the form is edited. `onChange` receives the form fields to update.
- * The photo stays on disk until its `coverPath` is in the form; if `hasPendingCover` is true, its upload resumes.
+ * The photo stays on disk until its `coverPath` is in the form. `shouldResumeUpload` uploads that file on mount.
  */
-export function useCoverUpload({ eventId, hasPendingCover, onChange }) {
-  const [progress, setProgress] = useState({ share: 0 });
+export function useCoverUpload({ eventId, shouldResumeUpload, onChange }) {
+  const [progress, setProgress] = useState({ fraction: 0 });
   const uploadPromise = useRef(null);
   const upload = useMutation({ mutationFn: (uri) => uploadCover({ uri }, setProgress) });
   const canRetry = upload.isError && isRetryableError(upload.error);
@@ -52,12 +63,17 @@ export function useCoverUpload({ eventId, hasPendingCover, onChange }) {
   }
 
   async function selectPhoto() {
-    const image = await pickPicture();
-    if (!image) return;
-    // The upload does not need the copy, so a full disk does not block it.
-    await savePendingCover(eventId, image.uri).catch(reportCrash);
-    onChange({ hasPendingCover: true });
-    startUpload(image.uri);
+    try {
+      const image = await pickPicture();
+      if (!image) return;
+      // Detaches any previous upload, whose onSuccess would delete the new file.
+      upload.reset();
+      const uri = await persistPhoto(eventId, image.uri);
+      onChange({ hasPendingCover: true });
+      startUpload(uri);
+    } catch (error) {
+      toastError(error);
+    }
   }
 
   function removePhoto() {
@@ -86,16 +102,16 @@ export function useCoverUpload({ eventId, hasPendingCover, onChange }) {
   });
 
   useEffect(() => {
-    if (hasPendingCover) resumeUpload().catch(reportCrash);
-  }, [hasPendingCover]);
+    if (shouldResumeUpload) resumeUpload().catch(reportCrash);
+  }, [shouldResumeUpload]);
 
   return {
     isUploading: upload.isPending,
-    progressFraction: progress.share,
+    progressFraction: progress.fraction,
     previewUri: upload.isPending || canRetry ? progress.uri : null,
     error: upload.error,
     canRetry,
-    selectPhoto: () => selectPhoto().catch(toastError),
+    selectPhoto,
     removePhoto,
     retryUpload,
     waitForUpload,

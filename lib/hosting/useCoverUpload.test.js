@@ -38,7 +38,7 @@ function acceptUploads() {
 async function renderCoverUpload({ hasPendingCover = false } = {}) {
   const formValues = { hasPendingCover };
   const onChange = (changes) => Object.assign(formValues, changes);
-  const hook = renderHook(() => useCoverUpload({ eventId: EVENT_ID, hasPendingCover, onChange }), {
+  const hook = renderHook(() => useCoverUpload({ eventId: EVENT_ID, shouldResumeUpload: hasPendingCover, onChange }), {
     wrapper: QueryWrapper,
   });
   await flushUpdates();
@@ -73,6 +73,17 @@ test('a failed upload resumes when the form is restored, even if the OS purged t
   const restoredHook = await renderCoverUpload(hook.formValues);
   expect(uploadedFiles[COVER_PATH]).toBe('photo bytes');
   expect(restoredHook.formValues).toEqual({ coverPath: COVER_PATH, hasPendingCover: false });
+});
+
+test('a retry succeeds after the OS purged the cache directory', async () => {
+  const hook = await renderCoverUpload();
+  const pickerFile = await selectPhoto(hook, 'photo bytes');
+  pickerFile.delete();
+
+  acceptUploads();
+  act(() => hook.result.current.retryUpload());
+  await flushUpdates();
+  expect(uploadedFiles[COVER_PATH]).toBe('photo bytes');
 });
 
 test('selecting a second photo replaces the pending file', async () => {

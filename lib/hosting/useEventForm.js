@@ -66,23 +66,23 @@ export function useEventForm({ eventId, params, values, restored }) {
   });
   const cover = useCoverUpload({
     eventId,
-    hasPendingCover: values.hasPendingCover,
+    shouldResumeUpload: values.hasPendingCover,
     onChange: (changes) => changeFields(form, changes),
   });
 
   const { subscribe } = form;
   useEffect(() => {
-    const atOpening = JSON.stringify(values);
-    let latest = atOpening;
-    // It is also called when a field is merely left or checked.
-    function callback(state) {
-      const typed = JSON.stringify(state.values);
-      if (typed === latest) return;
-      latest = typed;
-      if (typed === atOpening && !restored) dropForm(eventId);
-      else keepForm({ eventId, params, values: JSON.parse(typed) });
+    const initialJson = JSON.stringify(values);
+    let previousJson = initialJson;
+    // Also called on blur and on validation, when no value has changed.
+    function persistValues(state) {
+      const currentJson = JSON.stringify(state.values);
+      if (currentJson === previousJson) return;
+      previousJson = currentJson;
+      if (currentJson === initialJson && !restored) dropForm(eventId);
+      else keepForm({ eventId, params, values: JSON.parse(currentJson) });
     }
-    return subscribe({ formState: { values: true }, callback });
+    return subscribe({ formState: { values: true }, callback: persistValues });
   }, [subscribe, eventId, params, values, restored]);
 
   const saving = useMutation({

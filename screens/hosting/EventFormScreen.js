@@ -24,26 +24,26 @@ function Form(props) {
   return unsavedForms && <OpenForm unsavedForms={unsavedForms} {...props} />;
 }
 
-/** Waits for the event as it is now, since saving a stale copy would undo later changes, and then holds on to it. */
+/** Refetches the event, since saving a stale copy would overwrite later changes, then keeps it in state. */
 function FormFromEvent({ params, navigation }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'hosting' });
   const [source, setSource] = useState(null);
   const query = useHostedEvent(params.eventId ?? params.copyOf, { refetchOnMount: 'always', enabled: !source });
-  const opens = hasUsableData(query) && (params.copyOf || isEditable(query.data));
-  const isOver = query.error?.code === 'event_not_found' || ['ended', 'cancelled'].includes(query.data?.status);
+  const canOpenForm = hasUsableData(query) && (params.copyOf || isEditable(query.data));
+  const isEventClosed = query.error?.code === 'event_not_found' || ['ended', 'cancelled'].includes(query.data?.status);
 
-  // Changes that can never be saved would otherwise stay on the dashboard for good.
+  // Changes that can never be saved would otherwise stay on the dashboard permanently.
   useEffect(() => {
-    if (isOver && params.eventId) dropForm(params.eventId);
-  }, [isOver, params.eventId]);
+    if (isEventClosed && params.eventId) dropForm(params.eventId);
+  }, [isEventClosed, params.eventId]);
 
   if (source) return <Form params={params} source={source} />;
-  if (opens && query.isFetchedAfterMount) setSource(query.data);
+  if (canOpenForm && query.isFetchedAfterMount) setSource(query.data);
   return (
     <Screen title={t('form.titles.published')} leave="close">
       <QueryState query={query}>
         {(event) =>
-          opens ? (
+          canOpenForm ? (
             <Placeholder />
           ) : (
             <EmptyState

@@ -25,8 +25,8 @@ export const EventEditor = memo(function EventEditor({ opening, event, onStartOv
   const sections = useRef(null);
   const [previewing, setPreviewing] = useState(false);
   const { form, cover, submit, busyWith, failure } = useEventForm(opening);
-  const unsaved = form.formState.isDirty || opening.restored;
-  const exits = useFormExits(opening.eventId, event, unsaved);
+  const hasUnsavedChanges = form.formState.isDirty || opening.restored;
+  const exits = useFormExits(opening.eventId, event, hasUnsavedChanges);
 
   async function onFaults(names, refusal) {
     sections.current.reveal(names);
