@@ -7,7 +7,7 @@ import { queryClient } from './queryClient';
 import { trimCache } from './trimCache';
 
 // Raise it when a cached reply changes shape.
-const CACHE_VERSION = '1';
+const CACHE_VERSION = '2';
 
 // A query opts in with `meta: { persist: true }`. What the server has since refused is not kept.
 const belongsOnDisk = ({ meta, state }) =>
