@@ -12,10 +12,15 @@ const fadeAndRise = ({ current: { progress } }) => ({
 });
 
 // Without `flex`, a card in a browser grows with its content instead of scrolling.
-const FRAME = { headerShown: false, cardStyle: { flex: 1 } };
+const BASE_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 // `animation: 'none'` would otherwise disable the iOS swipe-back gesture.
-const STILL = { ...FRAME, animation: 'none', gestureEnabled: Platform.OS === 'ios' };
-const MOVING = { ...FRAME, transitionSpec: { open: timing, close: timing }, cardStyleInterpolator: fadeAndRise };
+const NO_ANIMATION_OPTIONS = { ...BASE_OPTIONS, animation: 'none', gestureEnabled: Platform.OS === 'ios' };
+const ANIMATED_OPTIONS = {
+  ...BASE_OPTIONS,
+  transitionSpec: { open: timing, close: timing },
+  cardStyleInterpolator: fadeAndRise,
+};
 
 // In a browser the stack hides covered screens from the keyboard only when it does not animate.
-export const useStackOptions = () => (useReducedMotion() || Platform.OS === 'web' ? STILL : MOVING);
+export const useStackOptions = () =>
+  useReducedMotion() || Platform.OS === 'web' ? NO_ANIMATION_OPTIONS : ANIMATED_OPTIONS;

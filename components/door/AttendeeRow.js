@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { holderName, ticketLine } from '../../lib/door/wording';
+import { holderName, formatTicketLine } from '../../lib/door/wording';
 import { space } from '../../lib/theme/tokens';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
@@ -17,7 +17,7 @@ export function AttendeeRow({ ticket, busy, onOpen, onCheckIn }) {
       <LinkRow
         leading={<Avatar person={ticket.holder} />}
         title={name}
-        detail={ticket.isHolderBarred ? `${ticketLine(ticket)} · ${t('barred')}` : ticketLine(ticket)}
+        detail={ticket.isHolderBarred ? `${formatTicketLine(ticket)} · ${t('barred')}` : formatTicketLine(ticket)}
         arrow={null}
         style={styles.holder}
         onPress={onOpen}

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
-import { holderName, ticketLine } from '../../lib/door/wording';
+import { holderName, formatTicketLine } from '../../lib/door/wording';
 import { useFormat } from '../../lib/format/useFormat';
 import { explain } from '../../lib/i18n/explain';
 import { Avatar } from '../ui/Avatar';
@@ -26,7 +26,7 @@ export function AttendeeSheet({ visible, eventId, ticket, refundsOpen, desk, onC
       <Row gap="m">
         <Avatar person={ticket.holder} size={64} />
         <Column fill gap="xs">
-          <Text variant="strong">{`${ticketLine(ticket)} · ${format.price(ticket.priceCents)}`}</Text>
+          <Text variant="strong">{`${formatTicketLine(ticket)} · ${format.price(ticket.priceCents)}`}</Text>
           <Row wrap gap="xs">
             <StatusTag ticket={ticket} />
             <VerifiedTag holder={ticket.holder} />

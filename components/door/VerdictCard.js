@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { holderName, ticketLine } from '../../lib/door/wording';
+import { holderName, formatTicketLine } from '../../lib/door/wording';
 import { useFormat } from '../../lib/format/useFormat';
 import { color, radius } from '../../lib/theme/tokens';
 import { printedCode } from '../../supabase/functions/_shared/rules/doorCodes';
@@ -22,7 +22,7 @@ export function VerdictCard({ ticket, event }) {
         <IconRow
           leading={<Avatar person={ticket.holder} size={44} />}
           title={holderName(ticket)}
-          detail={ticketLine(ticket)}
+          detail={formatTicketLine(ticket)}
         >
           <VerifiedTag holder={ticket.holder} />
         </IconRow>

@@ -8,20 +8,20 @@ import { changeSearch, searchOpening } from '../../lib/search/useSearch';
 import { routeInText } from '../../lib/sharing/readLink';
 import { SearchInput } from '../ui/SearchInput';
 
-const TYPING_PAUSE_MS = 120;
+const DEBOUNCE_MS = 120;
 // Android does not open the keyboard for an input that is focused before its screen is attached to the window.
 const FOCUS_DELAY_MS = Platform.OS === 'android' ? 100 : 0;
 
-/** Searches as one types, and opens a link that is pasted. A keystroke redraws nothing but the field. */
+/** Debounces its input into the search `text`, and opens a pasted link. A keystroke re-renders only this field. */
 export function SearchField({ text }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const input = useRef(null);
-  const [unsent, setUnsent] = useState(null);
-  const send = useDebouncedCallback((typed) => {
-    changeSearch({ text: typed });
-    setUnsent(null);
-  }, TYPING_PAUSE_MS);
+  const [pendingText, setPendingText] = useState(null);
+  const submitText = useDebouncedCallback((newText) => {
+    changeSearch({ text: newText });
+    setPendingText(null);
+  }, DEBOUNCE_MS);
 
   useFocusEffect(
     useCallback(() => {
@@ -31,24 +31,24 @@ export function SearchField({ text }) {
     }, []),
   );
 
-  function type(typed) {
-    const route = routeInText(typed);
+  function handleChangeText(newText) {
+    const route = routeInText(newText);
     if (route) navigation.navigate(...route);
-    setUnsent(route ? '' : typed);
-    send(route ? '' : typed);
+    setPendingText(route ? '' : newText);
+    submitText(route ? '' : newText);
   }
 
-  const shown = unsent ?? text;
+  const displayedText = pendingText ?? text;
   return (
     <SearchInput
       ref={input}
       label={t('common.tabs.Search')}
       placeholder={t('discovery.search.placeholder')}
       maxLength={2000}
-      value={shown}
+      value={displayedText}
       style={styles.field}
-      onChangeText={type}
-      onBlur={() => rememberText(shown)}
+      onChangeText={handleChangeText}
+      onBlur={() => rememberText(displayedText)}
     />
   );
 }

@@ -31,38 +31,38 @@ export function SearchMap({ request }) {
   const area = useSearchedArea(request);
   const { data, error, isFetching, refetch } = useMarkers(request, area.searched);
   const { locate, locating } = useLocate((position) => area.goTo(areaAround(position, AROUND_ME_KM)));
-  const [raisedId, raise] = useState(null);
+  const [selectedId, setSelectedId] = useState(null);
 
-  const pins = (data?.events ?? []).map((event) => ({
+  const eventMarkers = (data?.events ?? []).map((event) => ({
     id: event.id,
     point: event,
     label: `${event.title}, ${format.price(event.priceCents)}`,
-    view: <PricePin price={format.price(event.priceCents)} selected={event.id === raisedId} />,
-    raised: event.id === raisedId,
-    onPress: () => raise(event.id),
+    view: <PricePin price={format.price(event.priceCents)} selected={event.id === selectedId} />,
+    raised: event.id === selectedId,
+    onPress: () => setSelectedId(event.id),
   }));
-  const bubbles = (data?.clusters ?? []).map((cluster) => {
+  const clusterMarkers = (data?.clusters ?? []).map((cluster) => {
     const id = `${cluster.lat} ${cluster.lng}`;
     return {
       id,
       point: cluster,
       label: format.eventCount(cluster.count),
-      view: <CountBubble count={format.cappedCount(cluster.count)} selected={id === raisedId} />,
+      view: <CountBubble count={format.cappedCount(cluster.count)} selected={id === selectedId} />,
       centred: true,
-      raised: id === raisedId,
-      onPress: () => (isOneSpot(cluster) ? raise(id) : area.goTo(widened(cluster))),
+      raised: id === selectedId,
+      onPress: () => (isOneSpot(cluster) ? setSelectedId(id) : area.goTo(widened(cluster))),
     };
   });
-  const markers = [...pins, ...bubbles];
-  const raised = markers.find(({ id }) => id === raisedId);
+  const markers = [...eventMarkers, ...clusterMarkers];
+  const selectedMarker = markers.find(({ id }) => id === selectedId);
 
-  function searchHere() {
+  function searchVisibleArea() {
     changeSearch(loosened('radius'));
     area.searchShown();
   }
 
-  function hint() {
-    if (area.hasMoved) return <Chip icon={RotateCw} label={t('map.searchHere')} onPress={searchHere} />;
+  function renderHint() {
+    if (area.hasMoved) return <Chip icon={RotateCw} label={t('map.searchHere')} onPress={searchVisibleArea} />;
     if (error) return <Chip icon={RotateCw} label={explain(error)} onPress={() => refetch()} />;
     return data && !isFetching && markers.length === 0 && <Tag smoked label={t('map.nothingHere')} />;
   }
@@ -75,10 +75,10 @@ export function SearchMap({ request }) {
         // The map ends above the tab bar, which would otherwise cover the map provider's attribution.
         style={[styles.map, { marginBottom: bottomClearance - space.s }]}
         onMove={area.onMove}
-        onPress={() => raise(null)}
+        onPress={() => setSelectedId(null)}
       />
       <Column centred style={[styles.floating, styles.top]}>
-        {hint()}
+        {renderHint()}
       </Column>
       <Column gap="s" style={[styles.floating, { bottom: bottomClearance + ATTRIBUTION_HEIGHT }]}>
         <IconButton
@@ -88,7 +88,7 @@ export function SearchMap({ request }) {
           style={styles.locate}
           onPress={locate}
         />
-        {raised && <RaisedCards spot={raised.point} filters={request.filters} />}
+        {selectedMarker && <RaisedCards spot={selectedMarker.point} filters={request.filters} />}
       </Column>
     </View>
   );

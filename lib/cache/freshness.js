@@ -4,11 +4,13 @@ import { isOnline, watchConnection } from '../backend/connection';
 import { pingServer } from '../backend/ping';
 import { queryClient } from './queryClient';
 
-const PING_EVERY_MS = 4000;
+const PING_INTERVAL_MS = 4000;
 
-/** Refreshes what is on screen when the app, or the network, comes back. Returns the way to stop. */
+/** Refetches active queries when the app returns to the foreground or reconnects. Returns a cleanup function. */
 export function keepCacheFresh() {
-  const appState = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+  const appStateSubscription = AppState.addEventListener('change', (state) =>
+    focusManager.setFocused(state === 'active'),
+  );
 
   let wasOnline = isOnline();
   const stopWatching = watchConnection(() => {
@@ -16,13 +18,13 @@ export function keepCacheFresh() {
     wasOnline = isOnline();
   });
 
-  const pinging = setInterval(() => {
+  const pingInterval = setInterval(() => {
     if (!isOnline() && focusManager.isFocused()) pingServer();
-  }, PING_EVERY_MS);
+  }, PING_INTERVAL_MS);
 
   return () => {
-    appState.remove();
+    appStateSubscription.remove();
     stopWatching();
-    clearInterval(pinging);
+    clearInterval(pingInterval);
   };
 }

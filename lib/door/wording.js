@@ -7,7 +7,7 @@ const ONE_NIGHT = 12 * HOUR;
 export const holderName = ({ holder }) => holder.name ?? i18n.t('door.ticket.deletedHolder');
 
 /** "No. 12 · Ticket 1 of 2". */
-export const ticketLine = ({ serial, positionInOrder, orderSize }) =>
+export const formatTicketLine = ({ serial, positionInOrder, orderSize }) =>
   [
     i18n.t('door.ticket.serial', { serial }),
     orderSize > 1 && i18n.t('door.ticket.position', { positionInOrder, orderSize }),

@@ -18,7 +18,7 @@ async function locatePin() {
 
 export function PinSheet({ venue: { town, point }, visible, onChange, onClose }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'hosting.venue' });
-  const locating = useMutation({ mutationFn: locatePin, onSuccess: (devicePoint) => onChange(devicePoint) });
+  const locateMutation = useMutation({ mutationFn: locatePin, onSuccess: (devicePoint) => onChange(devicePoint) });
   return (
     <Sheet
       title={t('pin')}
@@ -29,15 +29,15 @@ export function PinSheet({ venue: { town, point }, visible, onChange, onClose })
       <Column gap="m">
         <Text tone="secondary">{t('pinHint')}</Text>
         <PinPicker point={point ?? { lat: town.lat, lng: town.lng }} onChange={onChange} />
-        <ErrorNotice error={locating.error} />
+        <ErrorNotice error={locateMutation.error} />
         <Row spread wrap>
           <Button
             kind="outlined"
             small
             icon={LocateFixed}
             label={t('here')}
-            busy={locating.isPending}
-            onPress={() => locating.mutate()}
+            busy={locateMutation.isPending}
+            onPress={() => locateMutation.mutate()}
           />
           {point && <Button kind="plain" small label={t('pinRemove')} onPress={() => onChange(null)} />}
         </Row>
