@@ -53,6 +53,15 @@ async function addEvents(sql, events) {
   return count;
 }
 
+/** Runs the scheduled chore to completion. It reads the statistics of `listings`, so analyze that table first. */
+async function buildPostings(sql) {
+  let changeCount;
+  do {
+    [{ changeCount }] = await sql`select refresh_frequent_terms() as "changeCount"`;
+  } while (changeCount > 0);
+  await sql`vacuum analyze private.frequent_terms, private.postings`;
+}
+
 /**
  * Adds listings as `events` upcoming public events, and returns how many were new.
  * Ids derive from the listings, so a load that is repeated or resumed adds nothing twice.
@@ -75,5 +84,6 @@ export async function loadListings(sql, listings, { events = listings.length, on
   await Promise.all(Array.from({ length: CONNECTIONS }, addBatches));
   // Autovacuum would get there within minutes. Until then, plans and index-only scans would suit an empty table.
   await sql`vacuum analyze`;
+  await buildPostings(sql);
   return tally.added;
 }

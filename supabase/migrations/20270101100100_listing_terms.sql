@@ -22,6 +22,11 @@ language sql immutable parallel safe as $$
     else word end
 $$;
 
+create function private.is_small_word(word text) returns boolean
+language sql immutable as $$
+  select word = any ('{a,au,aux,avec,d,dans,de,des,du,en,et,l,la,le,les,pour,sur,un,une,and,in,of,the}')
+$$;
+
 create function private.field_term(field int, word text) returns text
 language sql immutable parallel safe as $$
   select '#' || field::text || word

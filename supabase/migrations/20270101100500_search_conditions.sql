@@ -136,13 +136,22 @@ begin
   )), filters, place, words)::private.search;
 end $$;
 
--- What follows FROM in a query for the listings that meet all of these.
-create function private.listings_where(conditions jsonb, extra text default null) returns text
+create function private.reads_postings(condition text) returns boolean
+language sql immutable as $$
+  select condition like '%is\_posting%'
+$$;
+
+-- The text after FROM in a query for the listings that satisfy `conditions` and `extra_condition`.
+create function private.build_source(conditions jsonb, extra_condition text default null) returns text
 language plpgsql immutable as $$
+declare
+  predicate text := concat_ws(' and ', (select string_agg(value, ' and ') from jsonb_each_text(conditions)), extra_condition);
+  relation text := case
+    when private.reads_postings(predicate) then 'private.postings_and_listings'
+    when conditions ->> 'dates' like '%began_earlier%' then 'private.listings_twice'
+    else 'public.listings' end;
 begin
-  return format('%s listings where %s',
-    case when conditions ->> 'dates' like '%began_earlier%' then 'private.listings_twice' else 'public.listings' end,
-    concat_ws(' and ', (select string_agg(value, ' and ') from jsonb_each_text(conditions)), extra));
+  return format('%s listings where %s', relation, predicate);
 end $$;
 
 -- Counting stops here, and the app writes "999+".
@@ -151,12 +160,12 @@ language sql immutable as $$
   select 1000
 $$;
 
-create function private.count_listings(conditions jsonb, extra text default null) returns int
+create function private.count_listings(conditions jsonb, extra_condition text default null) returns int
 language plpgsql stable as $$
 declare
   total int;
 begin
   execute format('select count(*) from (select from %s limit %s) found',
-    private.listings_where(conditions, extra), private.count_limit()) into total;
+    private.build_source(conditions, extra_condition), private.count_limit()) into total;
   return total;
 end $$;

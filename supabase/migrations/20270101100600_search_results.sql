@@ -24,31 +24,37 @@ language sql stable as $$
     when 'distance' then format('(1000 * %s)::int', private.kilometres_from(search.place)) end
 $$;
 
--- Sorts the matches, provided that they are few enough to count.
-create function private.sort_few(search private.search, after private.hit, wanted int, out hits private.hit[], out total int)
+-- Counts the matches up to private.count_limit(). Below that limit, also returns the first `hit_limit` after `after`.
+create function private.count_and_sort_matches(
+  search private.search, after private.hit, hit_limit int, out hits private.hit[], out total int)
 language plpgsql stable as $$
 declare
   queries text[] := private.rank_queries(search);
+  -- Ranking reads each listing again. Its ctid is the fastest key, but a posting has only its id.
+  key_column text := 'id';
   branches text := '';
+  rank_expression text := '1';
 begin
   for rank in 1 .. cardinality(queries) loop
     continue when queries[rank] is null or queries[rank] = any (queries[:rank - 1]);
     branches := branches || format(' when terms @@ %L then %s', queries[rank], rank);
   end loop;
+  if branches <> '' then
+    if not private.reads_postings(search.conditions ->> 'text') then key_column := 'ctid'; end if;
+    rank_expression := format('(select case %s end from public.listings where %s = row_key)', branches, key_column);
+  end if;
 
   execute format(
-    $sql$with found as materialized (select %1$s as measure, start_at, id %2$s from %3$s limit %4$s),
+    $sql$with found as materialized (select %1$s as measure, start_at, id, %2$s as row_key from %3$s limit %4$s),
       counted as (select count(*) as total from found)
     select array(
       select (rank, measure, start_at, id)::private.hit from (select %5$s as rank, * from found offset 0) ranked
       where total < %4$s and ($1 is null or (rank, measure, start_at, id) > ($1.rank, $1.measure, $1.start_at, $1.id))
       order by rank, measure, start_at, id limit $2), total
     from counted$sql$,
-    coalesce(private.measure_of(search), '0'), case when branches <> '' then ', ctid as row_address' end,
-    private.listings_where(search.conditions), private.count_limit(),
-    case when branches = '' then '1'
-      else format('(select case %s end from public.listings where ctid = row_address)', branches) end)
-  into hits, total using after, wanted;
+    coalesce(private.measure_of(search), '0'), key_column, private.build_source(search.conditions), private.count_limit(),
+    rank_expression)
+  into hits, total using after, hit_limit;
 end $$;
 
 create function private.sort_matches(search private.search, rank int, source text, wanted int) returns private.hit[]
@@ -87,57 +93,72 @@ begin
   return hits;
 end $$;
 
--- `query` matches the listings of this rank alone. It is null when the search has no text.
-create function private.hits_of_rank(search private.search, rank int, query text, after private.hit, wanted int)
+-- The first `hit_limit` hits of one rank. `query` matches that rank only, and is null when the search has no text.
+create function private.find_rank_hits(search private.search, rank int, query text, after private.hit, hit_limit int)
 returns private.hit[]
 language plpgsql stable as $$
 declare
   measure text := private.measure_of(search);
-  source text := private.listings_where(search.conditions - 'text', case when after.rank = rank then
+  cursor_condition text := case when after.rank = rank then
     format('(%s start_at, id) > (%s %L, %L)',
-      measure || ',', case when measure is not null then after.measure || ',' end, after.start_at, after.id) end);
-  is_common boolean := query is null or private.is_common(query::tsquery);
+      measure || ',', case when measure is not null then after.measure || ',' end, after.start_at, after.id) end;
+  source text := private.build_source(search.conditions - 'text', cursor_condition);
+  rank_query text := btrim((private.rank_queries(search))[rank], '()');
+  is_common boolean := false;
   hits private.hit[];
 begin
-  if is_common then hits := private.walk_index(search, rank, source, query::tsquery, wanted); end if;
-  if query is null or cardinality(hits) = wanted then
+  -- When the rank's query is a single frequent term, its postings are already in date order.
+  if measure is null and exists (select from private.frequent_terms where term = rank_query) then
+    hits := private.walk_index(search, rank, private.build_source(
+      search.conditions || jsonb_build_object('text', format('is_posting and term = %L', rank_query)), cursor_condition
+    ), query::tsquery, hit_limit);
+  else
+    is_common := query is null or ((search.words).is_common and private.is_common(query::tsquery));
+    if is_common then hits := private.walk_index(search, rank, source, query::tsquery, hit_limit); end if;
+  end if;
+  if query is null or cardinality(hits) = hit_limit then
     if private.sort_of(search) <> 'distance' or hits = '{}' then return hits; end if;
-    -- The index orders by degrees, not kilometres. Its first few still give a radius that holds the truly nearest.
+    -- The index orders by degrees, not kilometres. The farthest of `hits` gives a radius that contains the nearest.
     source := source || ' and '
       || private.lies_within(search.place, (select max(hit.measure + 1) / 1000.0 from unnest(hits) hit));
   end if;
   if query is not null then source := source || ' and ' || private.holds_terms(query, is_common); end if;
-  return private.sort_matches(search, rank, source, wanted);
+  return private.sort_matches(search, rank, source, hit_limit);
 end $$;
 
--- `total` is null when the matches are already known to abound.
+-- With `reaches_count_limit`, the caller already knows that the count is at its limit, and `total` is null.
 create function private.find_hits(
-  search private.search, wanted int, after private.hit default null, abound boolean default false,
+  search private.search, hit_limit int, after private.hit default null, reaches_count_limit boolean default false,
   out hits private.hit[], out total int)
 language plpgsql stable as $$
 declare
   queries text[] := private.rank_queries(search);
-  better text[];
+  subset_condition text := (search.words).subset_condition;
+  is_text_only boolean := search.conditions - '{text,notEnded,notBlocked}'::text[] = '{}';
+  previous_queries text[];
 begin
-  if not abound and (search.words).plenty is not null and search.conditions - '{text,notEnded,notBlocked}'::text[] = '{}' then
-    total := private.count_listings(search.conditions - 'text', (search.words).plenty);
-    abound := total = private.count_limit();
+  if not reaches_count_limit and is_text_only and subset_condition is not null then
+    total := private.count_listings(search.conditions - 'text', subset_condition);
+    reaches_count_limit := total = private.count_limit();
   end if;
-  if not abound then select * into hits, total from private.sort_few(search, after, wanted); end if;
+  if not reaches_count_limit then
+    select * into hits, total from private.count_and_sort_matches(search, after, hit_limit);
+  end if;
   if total < private.count_limit() then return; end if;
   hits := '{}';
   if not search.conditions ? 'text' then
-    hits := private.hits_of_rank(search, 1, null, after, wanted);
+    hits := private.find_rank_hits(search, 1, null, after, hit_limit);
     return;
   end if;
   for rank in 1 .. cardinality(queries) loop
-    continue when queries[rank] is null or queries[rank] = any (better);
+    continue when queries[rank] is null or queries[rank] = any (previous_queries);
     if rank >= coalesce(after.rank, 1) then
-      hits := hits || private.hits_of_rank(
-        search, rank, concat(queries[rank], '&!(' || array_to_string(better, '|') || ')'), after, wanted - cardinality(hits));
+      hits := hits || private.find_rank_hits(
+        search, rank, concat(queries[rank], '&!(' || array_to_string(previous_queries, '|') || ')'), after,
+        hit_limit - cardinality(hits));
     end if;
-    exit when cardinality(hits) = wanted;
-    better := better || queries[rank];
+    exit when cardinality(hits) = hit_limit;
+    previous_queries := previous_queries || queries[rank];
   end loop;
 end $$;
 

@@ -1,18 +1,19 @@
--- Counts the matches under each of `options`, which maps names to conditions. One pass usually settles them all.
--- When there are too many matches for that, the options that it left short of the limit are counted by themselves.
+-- Counts the matches under each of `options`, which maps names to conditions. One scan usually counts them all.
+-- When it stops at pass_limit, each option still below private.count_limit() is counted by a query of its own.
 create function private.count_options(conditions jsonb, options jsonb) returns jsonb
 language plpgsql stable as $$
 declare
   pass_limit int := (select private.count_limit() * (2 * count(*) - 1) from jsonb_object_keys(options));
   counts jsonb;
-  passed int;
+  scanned_count int;
 begin
   execute format('select jsonb_build_object(%s), count(*) from (select * from %s limit %s) found',
     (select string_agg(format('%L, count(*) filter (where %s)', key, value), ', ') from jsonb_each_text(options)),
-    private.listings_where(conditions), pass_limit) into counts, passed;
+    private.build_source(conditions), pass_limit) into counts, scanned_count;
   return (
     select jsonb_object_agg(key, case
-      when passed = pass_limit and value::int < private.count_limit() then private.count_listings(conditions, options ->> key)
+      when scanned_count = pass_limit and value::int < private.count_limit()
+        then private.count_listings(conditions, options ->> key)
       else least(value::int, private.count_limit()) end)
     from jsonb_each_text(counts));
 end $$;

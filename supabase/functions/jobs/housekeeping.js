@@ -14,6 +14,7 @@ const cancelEventsSuspendedAtStart = () => repeatUntilDone('cancel_events_suspen
 const sendReminders = () => repeatUntilDone('send_reminders');
 const pruneOldRows = () => repeatUntilDone('prune_old_rows');
 const pruneAbandonedFiles = () => transact('prune_abandoned_files');
+const refreshFrequentTerms = () => transact('refresh_frequent_terms');
 
 export const housekeepingChores = [
   endPastEvents,
@@ -21,4 +22,5 @@ export const housekeepingChores = [
   sendReminders,
   pruneOldRows,
   pruneAbandonedFiles,
+  refreshFrequentTerms,
 ];

@@ -172,6 +172,7 @@ export const SERVER_RPCS = `
   suspend_event restore_event cancel_suspended_event suspend_user restore_user
   claim_jobs settle_jobs load_deliveries drop_push_tokens expire_orders queue_due_payouts
   end_past_events send_reminders prune_old_rows prune_abandoned_files cancel_events_suspended_at_start
+  refresh_frequent_terms
 `.match(/\w+/g);
 
 export const ROUTES = {

@@ -3,6 +3,7 @@ import { CATEGORIES } from '../../../supabase/functions/_shared/rules/categories
 import { sql, visitor } from '../../helpers/backend.js';
 import { addDays, count, createProgramme, currentNight, search } from '../../helpers/search.js';
 import { publishCatalogue, WORDS } from './catalogue.js';
+import { addFrequentWord, removeFrequentWords } from './frequentWords.js';
 import { inOrder, matching } from './reference.js';
 
 // A search takes another path from 1,000 matches on, so the catalogue is large enough for both.
@@ -11,11 +12,15 @@ const capped = ({ length }) => Math.min(length, 1000);
 const sometimes = (arbitrary, odds = 6) =>
   fc.noBias(fc.oneof({ arbitrary: fc.constant(undefined), weight: odds - 1 }, { arbitrary, weight: 1 }));
 
-describe('over a drawn catalogue', () => {
+describe.each([
+  ['without postings', []],
+  ['with postings', [...WORDS, 'sport', 'lyon']],
+])('over a generated catalogue, %s', (_, frequentWords) => {
   let events, own, organiser, anyFilters, anyPlace;
   beforeAll(async () => {
     ({ own, organiser } = await createProgramme());
     const catalogue = await publishCatalogue(organiser, SIZE);
+    for (const word of frequentWords) await addFrequentWord(word);
     const dayBetween = (min, max) => fc.integer({ min, max }).map((days) => addDays(currentNight('UTC').today, days));
     const words = fc.shuffledSubarray([...WORDS, 'sport', 'lyon'], { minLength: 1, maxLength: 2 });
     events = catalogue.events;
@@ -43,6 +48,7 @@ describe('over a drawn catalogue', () => {
     anyPlace = sometimes(fc.constantFrom(...places), 2);
   });
 
+  afterAll(removeFrequentWords);
   afterAll(async () => await sql`delete from events where organiser_id = ${organiser.id}`);
 
   async function expectPages(filters, place, pages) {
