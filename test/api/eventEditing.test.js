@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { refusalOf, sql, visitor } from '../helpers/backend.js';
 import { giveTickets, inHours } from '../helpers/events.js';
-import { eventually } from '../helpers/eventually.js';
+import { waitUntil } from '../helpers/waitUntil.js';
 import { dayIn, publishEvent, storedEvent, venueIn } from '../helpers/hosting.js';
 import { createGuest, createOrganiser } from '../helpers/people.js';
 
@@ -65,7 +65,7 @@ describe('once tickets exist', () => {
     await sql.begin(async (checkout) => {
       await checkout`select create_order(${guest.id}, ${event.id}, 5, ${randomUUID()}, true)`;
       outcome = refusalOf(event.edit({ capacity: '2' }));
-      await eventually(async () => {
+      await waitUntil(async () => {
         const waiting = await checkout`select from pg_locks where pg_backend_pid() = any (pg_blocking_pids(pid))`;
         return waiting.length;
       });

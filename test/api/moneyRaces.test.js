@@ -3,7 +3,7 @@ import { expectBalancedBooks } from '../helpers/audit.js';
 import { backend, sql } from '../helpers/backend.js';
 import { mailsTo } from '../helpers/delivery.js';
 import { createEvent } from '../helpers/events.js';
-import { eventually } from '../helpers/eventually.js';
+import { waitUntil } from '../helpers/waitUntil.js';
 import { drainJobs } from '../helpers/jobs.js';
 import {
   buy,
@@ -36,7 +36,7 @@ async function race(calls) {
   await sql.begin(async (gate) => {
     await gate`lock table orders in share mode`;
     outcomes = Promise.all(calls.map((call) => call().catch(({ code }) => ({ status: code }))));
-    await eventually(async () => (await waitingSessions()).length >= Math.min(calls.length, 5));
+    await waitUntil(async () => (await waitingSessions()).length >= Math.min(calls.length, 5));
   });
   const tally = {};
   for (const { status = 'done' } of await outcomes) tally[status] = (tally[status] ?? 0) + 1;

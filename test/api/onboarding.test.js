@@ -1,6 +1,6 @@
 import { refusalOf, visitor } from '../helpers/backend.js';
 import { createEvent } from '../helpers/events.js';
-import { eventually } from '../helpers/eventually.js';
+import { waitUntil } from '../helpers/waitUntil.js';
 import { buy, placeOrder, tellProvider, ticketsOf } from '../helpers/payments.js';
 import { createGuest, createOrganiser } from '../helpers/people.js';
 
@@ -28,7 +28,7 @@ test('the hosted page works once, leads back to the app, and its webhook makes t
   expect(page).toContain('Test mode');
   expect(page).toContain('Léa &lt;b&gt;Roy');
   expect((await choose(url, 'active')).headers.get('location')).toBe('lampion://hosting/start');
-  await eventually(async () => (await storedStatus()) === 'active');
+  await waitUntil(async () => (await storedStatus()) === 'active');
   expect((await fetch(url)).status).toBe(410);
 });
 
@@ -54,7 +54,7 @@ test('starting several times gives fresh links to one account', async () => {
 test('a restricted account stops new paid orders, while tickets and free events stand', async () => {
   async function become(status) {
     await choose(await newLink(), status);
-    await eventually(async () => (await storedStatus()) === status);
+    await waitUntil(async () => (await storedStatus()) === status);
   }
   const guest = await createGuest();
   await become('active');

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { refusalOf, service, sql, visitor } from '../helpers/backend.js';
-import { eventually } from '../helpers/eventually.js';
+import { waitUntil } from '../helpers/waitUntil.js';
 import { uploadPicture } from '../helpers/files.js';
 import { drainJobs, makeRetriesDue, runJobs } from '../helpers/jobs.js';
 import { createGuest } from '../helpers/people.js';
@@ -60,7 +60,7 @@ test('a failing row keeps its error and waits longer each time, without holding 
 test('one call takes a bounded share of a long queue and hands on the rest', async () => {
   await enqueue('remove_files', 130);
   expect((await service.invoke('jobs/drain')).done).toBeLessThanOrEqual(50);
-  await eventually(async () => (await outbox()).length === 0);
+  await waitUntil(async () => (await outbox()).length === 0);
 });
 
 test('money goes first, and a lane that is full lets the next one through', () =>

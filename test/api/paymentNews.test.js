@@ -2,7 +2,7 @@ import { postWebhook } from '../../dev/fakes/payments/webhooks.js';
 import { expectBalancedBooks } from '../helpers/audit.js';
 import { backend, refusalOf, visitor } from '../helpers/backend.js';
 import { createEvent } from '../helpers/events.js';
-import { eventually } from '../helpers/eventually.js';
+import { waitUntil } from '../helpers/waitUntil.js';
 import { drainJobs, runJobs } from '../helpers/jobs.js';
 import {
   ageOrder,
@@ -57,7 +57,7 @@ describe('a payment made in time', () => {
   test.each(['send', 'duplicate'])('gets its tickets from the webhook (%s) if the app was closed', async (mode) => {
     await tellProvider('webhooks', { mode });
     await tryCard(order);
-    await eventually(async () => (await orderRow(order)).status === 'paid');
+    await waitUntil(async () => (await orderRow(order)).status === 'paid');
     await expectTickets();
   });
 

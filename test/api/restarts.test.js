@@ -9,7 +9,7 @@ import { expectBalancedBooks } from '../helpers/audit.js';
 import { backend, sql } from '../helpers/backend.js';
 import { CROWD, CROWD_PATIENCE_MS as PATIENCE_MS, giveCrowd } from '../helpers/crowd.js';
 import { createEvent } from '../helpers/events.js';
-import { eventually } from '../helpers/eventually.js';
+import { waitUntil } from '../helpers/waitUntil.js';
 import { endLeases, runJobs } from '../helpers/jobs.js';
 import { settle, startCheckout, tellProvider, tryCard } from '../helpers/payments.js';
 import { createGuest, createOrganiser } from '../helpers/people.js';
@@ -30,7 +30,7 @@ test('stopping Supabase during a payment and half-way through a cancellation los
   await tellProvider('fault', { operation: 'create_refund', mode: 'work', times: CROWD / 2 });
   await tellProvider('fault', { operation: 'create_refund', mode: 'hang_after' });
   await organiser.invoke('orders/cancel-event', { eventId: cancelled.id });
-  await eventually(async () => {
+  await waitUntil(async () => {
     const owed = await sql`select attempts from private.unpaid_transfers where event_id = ${cancelled.id}`;
     return owed.length <= CROWD / 2 && owed.some(({ attempts }) => attempts > 0);
   }, PATIENCE_MS);

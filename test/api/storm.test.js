@@ -6,7 +6,7 @@ import { service, sql } from '../helpers/backend.js';
 import { CROWD, CROWD_PATIENCE_MS, giveCrowd, giveCrowdPhones } from '../helpers/crowd.js';
 import { recordsOf, whileFaulty } from '../helpers/delivery.js';
 import { createEvent } from '../helpers/events.js';
-import { eventually } from '../helpers/eventually.js';
+import { waitUntil } from '../helpers/waitUntil.js';
 import { endLeases, runJobs } from '../helpers/jobs.js';
 import { buy, endEvent, payoutsOf, tellProvider } from '../helpers/payments.js';
 import { createGuest, createOrganiser } from '../helpers/people.js';
@@ -21,7 +21,7 @@ afterEach(() => tellProvider('behave'));
 async function amid(actions, steps) {
   let isOver = false;
   const loops = actions.map((act) =>
-    eventually(
+    waitUntil(
       () =>
         act().then(
           () => isOver,
@@ -58,7 +58,7 @@ test('sales, scans, a cancellation and a payout survive failing providers, two w
 
   // Each ticket is shown to two phones, which send their scan again until it is answered.
   const verdicts = [];
-  const scan = (input) => eventually(() => organiser.invoke('door/scan', input).catch(() => null), CROWD_PATIENCE_MS);
+  const scan = (input) => waitUntil(() => organiser.invoke('door/scan', input).catch(() => null), CROWD_PATIENCE_MS);
   async function letSomeIn() {
     for (const { code } of queue.splice(0, SCANS_PER_SPELL)) {
       const replies = await Promise.all([1, 2].map(() => scan({ eventId: atTheDoor.id, code, scanId: randomUUID() })));
@@ -87,7 +87,7 @@ test('sales, scans, a cancellation and a payout survive failing providers, two w
   await tellProvider('lapse-keys');
   await sql`update orders set created_at = created_at - interval '16 minutes' where event_id = ${onSale.id} and status = 'pending'`;
   await endLeases();
-  await eventually(async () => {
+  await waitUntil(async () => {
     await runJobs({ retry: true, patienceMs: CROWD_PATIENCE_MS });
     return (
       (await sql`select from private.unpaid_transfers where event_id in ${sql([onSale.id, cancelled.id, past.id])}`)

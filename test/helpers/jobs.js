@@ -1,5 +1,5 @@
 import { service, sql } from './backend.js';
-import { eventually } from './eventually.js';
+import { waitUntil } from './waitUntil.js';
 
 async function outboxIsQuiet() {
   await service.invoke('jobs/drain');
@@ -14,7 +14,7 @@ export const makeRetriesDue = () => sql`update private.outbox set run_at = now()
 export const endLeases = () => sql`update private.outbox set leased_until = now() where leased_until is not null`;
 
 /** Works the outbox until no row is due or leased. Rows that failed stay, backing off. */
-export const drainJobs = ({ patienceMs = 90_000 } = {}) => eventually(outboxIsQuiet, patienceMs);
+export const drainJobs = ({ patienceMs = 90_000 } = {}) => waitUntil(outboxIsQuiet, patienceMs);
 
 /** One tick of the schedule, followed to its end. With `retry`, rows that are backing off get another try first. */
 export async function runJobs({ retry = false, patienceMs } = {}) {

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { mailedCodes } from '../../dev/local/signInCodes.js';
 import { backend, caller, sql } from './backend.js';
-import { eventually } from './eventually.js';
+import { waitUntil } from './waitUntil.js';
 
 export const newEmail = () => `${randomUUID()}@lampion.test`;
 
 export const codeMailedTo = (email) =>
-  eventually(async () => (await mailedCodes(backend, email)).findLast((mail) => mail.email === email)?.code);
+  waitUntil(async () => (await mailedCodes(backend, email)).findLast((mail) => mail.email === email)?.code);
 
 /** Signs in as the app does, with the code that Supabase mailed. A new address gets a sign-in without a profile. */
 export async function signIn(email = newEmail()) {

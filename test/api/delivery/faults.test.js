@@ -12,7 +12,7 @@ import {
   whileFaulty,
 } from '../../helpers/delivery.js';
 import { createEvent } from '../../helpers/events.js';
-import { eventually } from '../../helpers/eventually.js';
+import { waitUntil } from '../../helpers/waitUntil.js';
 import { drainJobs, runJobs } from '../../helpers/jobs.js';
 import { createPerson } from '../../helpers/people.js';
 
@@ -51,9 +51,9 @@ describe.each([
     await whileFaulty(broken, 'hang', async () => {
       await notify(reader, 'refund', event);
       const stuck = service.invoke('jobs/drain');
-      await eventually(() => hangingCalls(broken));
+      await waitUntil(() => hangingCalls(broken));
       await service.invoke('jobs/drain');
-      await eventually(async () => (await received())[healthy]);
+      await waitUntil(async () => (await received())[healthy]);
       expect(await waitingFor(reader)).toContainEqual({ kind: broken, last_error: null });
 
       await stuck;

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { refusalOf, sql, visitor } from '../../helpers/backend.js';
 import { createEvent, giveTickets, inHours } from '../../helpers/events.js';
-import { eventually } from '../../helpers/eventually.js';
+import { waitUntil } from '../../helpers/waitUntil.js';
 import { createGuest, createOrganiser } from '../../helpers/people.js';
 
 let guest;
@@ -30,7 +30,7 @@ async function atOnce(calls) {
   const { replies } = await sql.begin(async (transaction) => {
     await transaction`select from tickets where id = ${ticket.id} for update`;
     const started = Promise.all(calls.map((call) => call()));
-    await eventually(async () => {
+    await waitUntil(async () => {
       const waiting = await sql`
         select from pg_stat_activity
         where datname = current_database() and wait_event_type = 'Lock' and query like '%scan_ticket%'`;

@@ -1,6 +1,6 @@
 import { sql, visitor } from '../../helpers/backend.js';
 import { giveTickets, inHours, themeId } from '../../helpers/events.js';
-import { eventually } from '../../helpers/eventually.js';
+import { waitUntil } from '../../helpers/waitUntil.js';
 import { runJobs } from '../../helpers/jobs.js';
 import { createGuest, createPerson } from '../../helpers/people.js';
 import { count, createProgramme, loosen, newWord, search } from '../../helpers/search.js';
@@ -117,7 +117,7 @@ test('an event published while postings are being built is counted', async () =>
   await sql.begin(async (transaction) => {
     await addFrequentWord(word, transaction);
     publication = add(word).then(() => (isPublished = true));
-    await eventually(() => isPublished || isBlocked());
+    await waitUntil(() => isPublished || isBlocked());
   });
   await publication;
   expect(await countMatches()).toBe(PAGE_SIZE + 1);
