@@ -10,9 +10,9 @@ import { addFrequentWord, removeFrequentWords } from './frequentWords.js';
 const PAGE_SIZE = 20;
 const FRANCE = { north: 52, south: 41, east: 10, west: -6 };
 
-let add, organiser, word;
+let addEvent, organiser, word;
 beforeEach(async () => {
-  ({ add, organiser } = await createProgramme());
+  ({ add: addEvent, organiser } = await createProgramme());
   word = newWord();
 });
 afterEach(removeFrequentWords);
@@ -27,7 +27,7 @@ async function publishEvents(eventCount, title) {
 
 const countMatches = async (filters, options) => (await count({ text: word, ...filters }, options)).total;
 
-const fetchReplies = (text) =>
+const fetchResponses = (text) =>
   Promise.all([
     search({ text }),
     search({ text, sort: 'date' }),
@@ -36,7 +36,7 @@ const fetchReplies = (text) =>
     visitor.invoke('places/map', { ...FRANCE, filters: { text } }),
   ]);
 
-describe('adding postings changes no reply', () => {
+describe('adding postings changes no response', () => {
   test.each([
     ['the word', () => word],
     ['its plural', () => `${word}s`],
@@ -48,16 +48,16 @@ describe('adding postings changes no reply', () => {
     // Seven longer words turn the query into a prefix.
     const longerWords = [...'abcdef1'].map((suffix) => word + suffix);
     for (const title of [...longerWords, `${word} ${longerWords[0]}`, `${word}s`, `e${word.slice(1)}`])
-      await add(title);
-    const expected = await fetchReplies(getText());
+      await addEvent(title);
+    const expected = await fetchResponses(getText());
 
     await addFrequentWord(word);
-    expect(await fetchReplies(getText())).toEqual(expected);
+    expect(await fetchResponses(getText())).toEqual(expected);
   });
 
   test('when the word has too few matches to disable typo correction in descriptions', async () => {
-    await add(word);
-    await add('Kermesse', { description: `a${word.slice(1)}` });
+    await addEvent(word);
+    await addEvent('Kermesse', { description: `a${word.slice(1)}` });
     await addFrequentWord(word);
     expect(await countMatches()).toBe(2);
   });
@@ -70,24 +70,24 @@ describe('for a word that has postings', () => {
   });
 
   test('counts are read from the postings', async () => {
-    const event = await add(word);
+    const event = await addEvent(word);
     await sql`delete from private.postings where id = ${event.id}`;
     expect(await countMatches()).toBe(PAGE_SIZE);
   });
 
   test('a new event is counted', async () => {
-    await add('Kermesse', { description: word });
+    await addEvent('Kermesse', { description: word });
     expect(await countMatches()).toBe(PAGE_SIZE + 1);
   });
 
   test('filters apply to the edited event', async () => {
-    const event = await add(word);
+    const event = await addEvent(word);
     await sql`update events set category = 'sport' where id = ${event.id}`;
     expect((await count({ text: word })).categories).toMatchObject({ culture: PAGE_SIZE, sport: 1 });
   });
 
   test('an event that becomes private is not counted', async () => {
-    const event = await add(word);
+    const event = await addEvent(word);
     await sql`update events set visibility = 'private' where id = ${event.id}`;
     expect(await countMatches()).toBe(PAGE_SIZE);
   });
@@ -99,7 +99,7 @@ describe('for a word that has postings', () => {
   });
 
   test('selling out does not rewrite the postings', async () => {
-    const event = await add(word, { capacity: 1 });
+    const event = await addEvent(word, { capacity: 1 });
     const readRowVersions = () => sql`select xmin::text from private.postings where id = ${event.id}`;
     const expected = await readRowVersions();
     await giveTickets(await createPerson(), event);
@@ -116,7 +116,7 @@ test('an event published while postings are being built is counted', async () =>
 
   await sql.begin(async (transaction) => {
     await addFrequentWord(word, transaction);
-    publication = add(word).then(() => (isPublished = true));
+    publication = addEvent(word).then(() => (isPublished = true));
     await waitUntil(() => isPublished || isBlocked());
   });
   await publication;
@@ -148,7 +148,7 @@ describe('the scheduled job', () => {
   });
 
   test('removes the postings of a word that is no longer frequent', async () => {
-    await add(word);
+    await addEvent(word);
     await addFrequentWord(word);
     await publishEvents(200, 'Kermesse');
     await runJobsUntilTermsAreStable();
