@@ -27,7 +27,9 @@ export const eventQuery = (eventId) => ({
 
 /** An event's page. Until it arrives, `data` is the favourite's stored copy, or the card that was tapped. */
 export function useEvent(eventId) {
-  const { data, error, refetch } = useRefetchOnFocus(useQuery(eventQuery(eventId)));
+  // Access to a private event can be revoked at any time, so even a fresh cached response is revalidated.
+  const query = useQuery({ ...eventQuery(eventId), refetchOnMount: 'always' });
+  const { data, error, refetch } = useRefetchOnFocus(query);
   const favourite = useStoredFavourites()?.find((saved) => saved.eventId === eventId)?.event;
   return { data: data ?? favourite ?? tappedCard(eventId), error, refetch };
 }

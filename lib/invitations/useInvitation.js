@@ -23,5 +23,11 @@ async function openAndRemember(token) {
 
 export const useInvitation = (token) =>
   useRefetchOnFocus(
-    useQuery({ queryKey: ['invitation', token], queryFn: () => openAndRemember(token), meta: { persist: true } }),
+    useQuery({
+      queryKey: ['invitation', token],
+      queryFn: () => openAndRemember(token),
+      // `token` can be revoked at any time, so even a fresh cached response is revalidated.
+      refetchOnMount: 'always',
+      meta: { persist: true },
+    }),
   );

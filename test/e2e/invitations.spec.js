@@ -7,6 +7,11 @@ import { newWord } from '../helpers/search.js';
 
 const createParty = (columns) => createEvent({ title: newWord(), visibility: 'private', ...columns });
 
+async function waitForPersistedQuery(page, queryKey) {
+  const readStorage = () => page.evaluate(() => Object.values(localStorage).join());
+  await expect.poll(readStorage).toContain(JSON.stringify(queryKey));
+}
+
 test('a link opened signed out survives sign-up, and its event is found again after a restart', async ({
   app,
   page,
@@ -69,6 +74,34 @@ test('its organiser counts, replaces and turns off the link', async ({ app, othe
   await expect(app.text('The link is off')).toBeVisible();
   await guest.page.goto(`/e/${id}`);
   await expect(guest.heading('This event is not visible')).toBeVisible();
+});
+
+test.describe('a link replaced just after its event was cached', () => {
+  let event;
+
+  test.beforeEach(async ({ app, page }) => {
+    const organiser = await createOrganiser();
+    event = await createParty({ organiser });
+    const startTime = Date.now();
+    await app.open(`/i/${event.token}`, { as: await createGuest() });
+    await waitForPersistedQuery(page, ['invitation', event.token]);
+    await page.goto(`/e/${event.id}`);
+    await waitForPersistedQuery(page, ['event', event.id]);
+
+    await organiser.invoke('invitations/replace', { eventId: event.id });
+    // With the clock at startTime, the cached responses never become stale.
+    await page.clock.setFixedTime(startTime);
+  });
+
+  test('no longer opens the invitation', async ({ app, page }) => {
+    await page.goto(`/i/${event.token}`);
+    await expect(app.heading('This link no longer opens')).toBeVisible();
+  });
+
+  test('no longer gives access to the event page', async ({ app, page }) => {
+    await page.goto(`/e/${event.id}`);
+    await expect(app.heading('This event is not visible')).toBeVisible();
+  });
 });
 
 test('an event goes to a calendar at the right instant with its text intact, and without its token', async ({
