@@ -2,6 +2,7 @@ import sharp from 'sharp';
 import { becomeOrganiser, choosePhoto, eventsOf, fillEvent, pickHour, sheetClosed } from '../browser/eventForm.js';
 import { expect, test } from '../browser/fixtures.js';
 import { backend } from '../helpers/backend.js';
+import { createEvent } from '../helpers/events.js';
 import { drawJpeg } from '../helpers/files.js';
 import { createGuest, createOrganiser } from '../helpers/people.js';
 
@@ -149,6 +150,18 @@ test('a cover photo whose upload failed is uploaded after an app restart', async
   const [event] = await eventsOf(organiser);
   const cover = await storedCover(event.cover_url);
   expect(await cover.metadata()).toMatchObject({ width: 800, height: 600 });
+});
+
+test('closing an edit whose only change is a pending cover photo asks for confirmation', async ({ app }) => {
+  const organiser = await createOrganiser();
+  const event = await createEvent({ organiser });
+  await app.open(`/hosting/edit/${event.id}`, { as: organiser });
+  await app.breakCall('/object/covers');
+  await choosePhoto(app, 'Choose a photo', await drawJpeg(800, 600));
+  await expect(app.text('Photo not sent')).toBeVisible();
+
+  await app.button('Close').click();
+  await expect(app.text('Leave without saving?')).toBeVisible();
 });
 
 test.describe('with an approximate device location', () => {
